@@ -1,0 +1,21 @@
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'fast-check',
+  'nanoid',
+  'pure-rand',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.js'],
+  testTimeout: 60000,
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpJest.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+};
