@@ -3,9 +3,7 @@ const untranspiledPackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
-  'fast-check',
   'nanoid',
-  'pure-rand',
   'standard-navigation',
 ];
 
