@@ -1,0 +1,77 @@
+package lexicon
+
+import (
+	"strings"
+	"unicode"
+)
+
+// The space keeps "1½" from folding to "11/2".
+var fractionReplacer = strings.NewReplacer("½", " 1/2", "¼", " 1/4", "¾", " 3/4")
+
+// SplitWords folds text and splits it into words, numerals, line breaks and
+// single symbols. "B12" gives "b" and "12"; "b.i.d." gives "bid" and ".".
+func SplitWords(text string) []string {
+	characters := []rune(FoldText(fractionReplacer.Replace(text)))
+	var words []string
+	for start := 0; start < len(characters); {
+		end := start + 1
+		switch {
+		case isNumeralStart(characters, start):
+			end = findNumeralEnd(characters, start)
+			words = append(words, string(characters[start:end]))
+		case unicode.IsLetter(characters[start]):
+			end = findWordEnd(characters, start)
+			words = append(words, strings.ReplaceAll(string(characters[start:end]), ".", ""))
+		case characters[start] == '\n' || !unicode.IsSpace(characters[start]):
+			words = append(words, string(characters[start]))
+		}
+		start = end
+	}
+	return words
+}
+
+func getCharacter(characters []rune, index int) rune {
+	if index < 0 || index >= len(characters) {
+		return ' '
+	}
+	return characters[index]
+}
+
+func isDigit(character rune) bool {
+	return character >= '0' && character <= '9'
+}
+
+func isNumeralStart(characters []rune, index int) bool {
+	if characters[index] == '.' {
+		return unicode.IsSpace(getCharacter(characters, index-1)) && isDigit(getCharacter(characters, index+1))
+	}
+	return isDigit(characters[index])
+}
+
+func findNumeralEnd(characters []rune, start int) int {
+	for end := start + 1; ; end++ {
+		character := getCharacter(characters, end)
+		isSeparator := (character == '.' || character == ',') && isDigit(getCharacter(characters, end+1))
+		if !isDigit(character) && !isSeparator {
+			return end
+		}
+	}
+}
+
+// findWordEnd also ends a word where Latin letters meet another script, because
+// Chinese and Korean put no space around a medication name.
+func findWordEnd(characters []rune, start int) int {
+	isLatin := unicode.Is(unicode.Latin, characters[start])
+	isLetter := func(index int) bool {
+		character := getCharacter(characters, index)
+		return unicode.IsLetter(character) && unicode.Is(unicode.Latin, character) == isLatin
+	}
+	for end := start + 1; ; end++ {
+		character := getCharacter(characters, end)
+		isContraction := character == '\'' && isLetter(end+1)
+		isBetweenInitials := character == '.' && !isLetter(end-2) && isLetter(end+1) && getCharacter(characters, end+2) != '\'' && !isLetter(end+2)
+		if !isLetter(end) && !isContraction && !isBetweenInitials {
+			return end
+		}
+	}
+}
