@@ -1,0 +1,17 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { useTheme } from '@theme';
+
+/** A decorative glyph that screen readers skip. `color` is a color name of the palette. */
+export default function Icon({ name, size = 24, color = 'text', style }) {
+  const { colors } = useTheme();
+
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
+}

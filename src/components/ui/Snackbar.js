@@ -1,0 +1,60 @@
+import { Animated } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useEntranceStyle } from '@hooks/useEntranceStyle';
+import { createThemedStyles, radii, spacing } from '@theme';
+import Icon from './Icon';
+import Text from './Text';
+
+/** Sits at the top of the window, where neither the keyboard nor a footer's buttons are. */
+export default function Snackbar({ message, isError }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle();
+  const color = isError ? 'onDanger' : 'background';
+  useAnnouncement(message);
+
+  return (
+    <Animated.View
+      style={[
+        styles.snackbar,
+        isError && styles.error,
+        { top: insets.top + spacing.sm },
+        entranceStyle,
+      ]}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'check-circle'}
+        size={20}
+        color={color}
+      />
+      <Text
+        role={isError ? 'alert' : 'status'}
+        variant="smallStrong"
+        color={color}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  snackbar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+    pointerEvents: 'none',
+  },
+  error: { backgroundColor: colors.danger },
+  message: { flexShrink: 1 },
+}));

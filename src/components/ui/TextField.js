@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+  useTheme,
+} from '@theme';
+import Field from './Field';
+import Icon from './Icon';
+
+/** Other props, `ref` included, go to the `TextInput`. `trailing` is an element inside the border. */
+export default function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleFocus = event => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+  const handleBlur = event => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        {icon && (
+          <Icon name={icon} size={20} color="textMuted" style={styles.icon} />
+        )}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            inputStyle,
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
+  icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
+  // No line height: iOS draws a single-line input's text off center with one.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    padding: spacing.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.body.fontSize,
+    color: colors.text,
+  },
+  multiline: {
+    minHeight: 2 * sizes.control,
+    lineHeight: textStyles.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,50 @@
+export const lightColors = {
+  background: '#F4F7F8',
+  surface: '#FFFFFF',
+  surfaceMuted: '#E8EEF0',
+  border: '#DCE4E7',
+  controlBorder: '#788C94',
+  text: '#1A2B32',
+  textMuted: '#52666E',
+  primary: '#005F73',
+  primaryTint: '#DFF0F2',
+  onPrimary: '#FFFFFF',
+  success: '#17663F',
+  successTint: '#E0F3E8',
+  warning: '#7D4E00',
+  warningTint: '#FCF0D6',
+  danger: '#B3261E',
+  dangerTint: '#FCE9E7',
+  onDanger: '#FFFFFF',
+  scrim: 'rgba(12, 26, 31, 0.5)',
+};
+
+export const darkColors = {
+  background: '#0D171B',
+  surface: '#172429',
+  surfaceMuted: '#223238',
+  border: '#2A3B42',
+  controlBorder: '#6C838C',
+  text: '#E8F0F2',
+  textMuted: '#9FB3BA',
+  primary: '#6CCBDA',
+  primaryTint: '#12363F',
+  onPrimary: '#04252C',
+  success: '#7BD6A2',
+  successTint: '#153526',
+  warning: '#F2C66D',
+  warningTint: '#3A2D11',
+  danger: '#FFA198',
+  dangerTint: '#42201E',
+  onDanger: '#3A0A06',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+/** The color names that each `tone` prop stands for. */
+export const tones = {
+  neutral: { foreground: 'textMuted', background: 'surfaceMuted' },
+  info: { foreground: 'primary', background: 'primaryTint' },
+  success: { foreground: 'success', background: 'successTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+};
