@@ -1,0 +1,47 @@
+import { SAMPLES_PER_MS } from '@constants/audio';
+
+export function concatenateSamples(arrays) {
+  const samples = new Int16Array(
+    arrays.reduce((count, array) => count + array.length, 0),
+  );
+  let offset = 0;
+  for (const array of arrays) {
+    samples.set(array, offset);
+    offset += array.length;
+  }
+  return samples;
+}
+
+/**
+ * Joins `clips` (`[{text, samples}]`) with `pauseMs` of silence after each.
+ * Returns `{samples, utterances: [{text, startMs, endMs}]}`.
+ */
+export function joinClips(clips, pauseMs) {
+  const pause = new Int16Array(pauseMs * SAMPLES_PER_MS);
+  const utterances = [];
+  let startMs = 0;
+  for (const { text, samples } of clips) {
+    const endMs = startMs + samples.length / SAMPLES_PER_MS;
+    utterances.push({ text, startMs, endMs });
+    startMs = endMs + pauseMs;
+  }
+  return {
+    samples: concatenateSamples(clips.flatMap(clip => [clip.samples, pause])),
+    utterances,
+  };
+}
+
+/** Returns `samples` plus white noise within ±`amplitude`. The noise is the same in every call. */
+export function addNoise(samples, amplitude) {
+  // The Park-Miller pseudorandom number generator.
+  const modulus = 2147483647;
+  let state = 1;
+  return samples.map(sample => {
+    state = (state * 48271) % modulus;
+    return sample + amplitude * ((2 * state) / modulus - 1);
+  });
+}
+
+export function generateNoise(durationMs, amplitude = 50) {
+  return addNoise(new Int16Array(durationMs * SAMPLES_PER_MS), amplitude);
+}
