@@ -1,0 +1,25 @@
+import { zSyncPage } from '../generated/zod.gen';
+import { decodeEncounter, decodeNote, decodeRow } from '../rowFormats';
+
+const PAGE_TIMEOUT_MS = 120000;
+
+export function createSyncService({ sendRequest }) {
+  return {
+    /** Resolves to one page of the changes after `cursor`. */
+    async pullChanges(cursor) {
+      const page = await sendRequest({
+        method: 'GET',
+        url: '/sync',
+        params: { since: cursor },
+        timeout: PAGE_TIMEOUT_MS,
+        schema: zSyncPage,
+      });
+      return {
+        ...page,
+        encounters: page.encounters.map(decodeEncounter),
+        segments: page.segments.map(decodeRow),
+        notes: page.notes.map(decodeNote),
+      };
+    },
+  };
+}
