@@ -30,6 +30,9 @@ const (
 	CodeDraftPending        ErrorCode = "draft_pending"
 )
 
+// ErrAccountDeleted makes the app wipe the device, so it is only for a recorded deletion.
+var ErrAccountDeleted = Errorf(CodeAccountDeleted, "the account was deleted")
+
 // Error is a failure whose Message is safe to log and to send: it holds no clinical text.
 type Error struct {
 	Code    ErrorCode
@@ -53,4 +56,12 @@ func GetErrorCode(err error) ErrorCode {
 		return domainError.Code
 	}
 	return CodeInternal
+}
+
+// prefixFieldName turns an error about "text" into one about "segments.3.text".
+func prefixFieldName(arrayName string, index int, err error) error {
+	if fieldError, ok := errors.AsType[*Error](err); ok {
+		return Errorf(fieldError.Code, "%s.%d.%s", arrayName, index, fieldError.Message)
+	}
+	return err
 }

@@ -1,6 +1,9 @@
 package domain
 
-import "time"
+import (
+	"cmp"
+	"time"
+)
 
 // Values of TranscriptSegment.Speaker.
 const (
@@ -24,4 +27,16 @@ type TranscriptSegment struct {
 	Text        string
 	Source      string
 	UpdatedAt   time.Time
+}
+
+// Normalize puts s in its stored form, or returns an error that names an invalid field.
+func (s *TranscriptSegment) Normalize() error {
+	s.Language = CanonicalizeLanguageTag(s.Language)
+	return cmp.Or(ValidateText("text", s.Text), normalizeTimeField("updatedAt", &s.UpdatedAt))
+}
+
+// Equal reports whether every field of s matches that of other.
+func (s TranscriptSegment) Equal(other TranscriptSegment) bool {
+	s.UpdatedAt, other.UpdatedAt = s.UpdatedAt.UTC(), other.UpdatedAt.UTC()
+	return s == other
 }

@@ -1,0 +1,93 @@
+package postgres
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5"
+
+	"windrow/server/internal/domain"
+)
+
+// A full page gzips to about 50 KB, which takes 4 s at 100 kbit/s.
+const (
+	maxPageRowCount  = 1000
+	maxPageSizeBytes = 256 << 10
+)
+
+// The constants approximate the JSON size of each row's field names and short fields.
+const selectChangeSizesSQL = `
+	(SELECT revision, 450 + coalesce(octet_length(reason), 0) FROM encounters
+		WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3)
+	UNION ALL
+	(SELECT revision, 220 + octet_length(text) FROM segments
+		WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3)
+	UNION ALL
+	(SELECT revision, 450 + json_size_bytes FROM notes
+		WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3)
+	UNION ALL
+	(SELECT revision, 50 FROM tombstones
+		WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3)
+	ORDER BY revision LIMIT $3`
+
+type changeSize struct {
+	Revision  int64
+	SizeBytes int
+}
+
+// ListChanges returns the first page of userID's changes after sinceRevision.
+func (s *Store) ListChanges(ctx context.Context, userID string, sinceRevision int64) (domain.ChangePage, error) {
+	userRevision, err := queryOptionalRow(ctx, s.pool, pgx.RowTo[int64], `SELECT revision FROM users WHERE id = $1`, userID)
+	if err != nil {
+		return domain.ChangePage{}, translateError(err)
+	}
+	if userRevision == nil {
+		return domain.ChangePage{}, domain.ErrAccountDeleted
+	}
+	if sinceRevision == *userRevision {
+		return domain.ChangePage{LastRevision: sinceRevision}, nil
+	}
+	if sinceRevision > *userRevision {
+		// The database was restored from a backup, so revisions that the device has seen are being reused.
+		sinceRevision = 0
+	}
+
+	sizes, err := queryRows(ctx, s.pool, pgx.RowToStructByPos[changeSize],
+		selectChangeSizesSQL, userID, sinceRevision, maxPageRowCount+1)
+	if err != nil {
+		return domain.ChangePage{}, translateError(err)
+	}
+	page, err := s.readPage(ctx, userID, sinceRevision, findPageEnd(sizes, *userRevision))
+	return page, translateError(err)
+}
+
+// findPageEnd returns the page's last revision. The first row is included whatever its size.
+func findPageEnd(sizes []changeSize, userRevision int64) int64 {
+	pageSizeBytes := 0
+	for i, size := range sizes {
+		pageSizeBytes += size.SizeBytes
+		if i == maxPageRowCount || (i > 0 && pageSizeBytes > maxPageSizeBytes) {
+			return sizes[i-1].Revision
+		}
+	}
+	return userRevision
+}
+
+// readPage needs no snapshot: a row that changes meanwhile moves past lastRevision, and
+// the user's revision is read last, so HasMore covers that row.
+func (s *Store) readPage(ctx context.Context, userID string, sinceRevision, lastRevision int64) (domain.ChangePage, error) {
+	page := domain.ChangePage{LastRevision: lastRevision}
+	batch := &pgx.Batch{}
+	queueSelect := func(columns, table string) *pgx.QueuedQuery {
+		return batch.Queue(`SELECT `+columns+` FROM `+table+`
+			WHERE user_id = $1 AND revision > $2 AND revision <= $3 ORDER BY revision`,
+			userID, sinceRevision, lastRevision)
+	}
+	queueSelect(encounterColumns, "encounters").Query(collectInto(&page.Encounters, scanEncounter))
+	queueSelect(segmentColumns, "segments").Query(collectInto(&page.Segments, scanSegment))
+	queueSelect(noteColumns, "notes").Query(collectInto(&page.Notes, scanNote))
+	queueSelect("entity, id", "tombstones").Query(collectInto(&page.Tombstones, pgx.RowToStructByPos[domain.Tombstone]))
+	batch.Queue(`SELECT EXISTS (SELECT FROM users WHERE id = $1 AND revision > $2)`, userID, lastRevision).
+		QueryRow(scanInto(&page.HasMore))
+	err := s.pool.SendBatch(ctx, batch).Close()
+	return page, err
+}

@@ -1,0 +1,63 @@
+package postgres
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5"
+
+	"windrow/server/internal/domain"
+)
+
+const noteColumns = `id, encounter_id, type, language, sections, status, version, model_request_id,
+	drafted_at, source_encounter_ids, transcript_version, reading_grade, omitted_medications, updated_at`
+
+func scanNote(row pgx.CollectableRow) (domain.Note, error) {
+	var n domain.Note
+	err := row.Scan(&n.ID, &n.EncounterID, &n.Type, &n.Language, &n.Sections, &n.Status, &n.Version, &n.ModelRequestID,
+		&n.DraftedAt, &n.SourceEncounterIDs, &n.TranscriptVersion, &n.ReadingGrade, &n.OmittedMedications, &n.UpdatedAt)
+	return n, err
+}
+
+// UpsertNote stores uploaded if its UpdatedAt is the newest, and returns the row that won.
+func (s *Store) UpsertNote(ctx context.Context, userID string, uploaded domain.Note) (domain.Note, error) {
+	winner := uploaded
+	err := s.WithUserLock(ctx, userID, func(tx *UserTx) error {
+		if _, err := tx.GetEncounter(ctx, uploaded.EncounterID); err != nil {
+			return err
+		}
+		if err := tx.requireNoTombstone(ctx, domain.EntityNote, uploaded.ID); err != nil {
+			return err
+		}
+		stored, err := tx.FindNote(ctx, uploaded.ID)
+		if err != nil {
+			return err
+		}
+		if stored != nil && !uploaded.UpdatedAt.After(stored.UpdatedAt) {
+			winner = *stored
+			return nil
+		}
+		return tx.SaveNote(ctx, uploaded)
+	})
+	return winner, err
+}
+
+// FindNote returns nil when the user has no note with id.
+func (tx *UserTx) FindNote(ctx context.Context, id string) (*domain.Note, error) {
+	return queryOptionalRow(ctx, tx.conn, scanNote,
+		`SELECT `+noteColumns+` FROM notes WHERE user_id = $1 AND id = $2`, tx.userID, id)
+}
+
+// SaveNote writes n with a new revision, whatever is stored.
+func (tx *UserTx) SaveNote(ctx context.Context, n domain.Note) error {
+	_, err := tx.conn.Exec(ctx, `
+		INSERT INTO notes (user_id, `+noteColumns+`, revision)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+		ON CONFLICT (user_id, id) DO UPDATE SET
+			language = $5, sections = $6, status = $7, version = $8, model_request_id = $9,
+			drafted_at = $10, source_encounter_ids = $11, transcript_version = $12, reading_grade = $13,
+			omitted_medications = $14, updated_at = $15, revision = $16`,
+		tx.userID, n.ID, n.EncounterID, n.Type, n.Language, n.Sections, n.Status, n.Version, n.ModelRequestID,
+		n.DraftedAt, n.SourceEncounterIDs, n.TranscriptVersion, n.ReadingGrade,
+		n.OmittedMedications, n.UpdatedAt, tx.allocateRevision())
+	return err
+}
