@@ -123,3 +123,19 @@ export function completeDraftRequests(db, requestIds) {
     JSON.stringify(requestIds),
   ]);
 }
+
+export async function requeueSentDraftRequests(db) {
+  await db.write(
+    'draft_requests',
+    "UPDATE draft_requests SET status = 'queued' WHERE status = 'drafting'",
+  );
+}
+
+export async function requeueFailedDraftRequests(db, errorCodes) {
+  await db.write(
+    'draft_requests',
+    `UPDATE draft_requests SET status = 'queued', error_code = NULL
+     WHERE error_code IN ${JSON_LIST}`,
+    [JSON.stringify(errorCodes)],
+  );
+}

@@ -54,6 +54,22 @@ export function listSyncOpGroups(db) {
   );
 }
 
+/**
+ * Lists the SyncOps that could change a draft of `noteId`: those of its source
+ * encounters, their segments and the note itself, and the deletion of any
+ * encounter, which the server may still count as part of the admission.
+ */
+export function listSyncOpsBeforeDraft(db, sourceEncounterIds, noteId) {
+  return syncOps.selectRows(
+    db,
+    `WHERE NOT is_rejected AND (
+       (entity != 'note' AND encounter_id IN ${JSON_LIST})
+       OR (entity = 'note' AND entity_id = ?)
+       OR (entity = 'encounter' AND op = 'delete'))`,
+    [JSON.stringify(sourceEncounterIds), noteId],
+  );
+}
+
 export async function hasProfileSyncOp(db) {
   return (await syncOps.countRows(db, 'WHERE encounter_id IS NULL')) > 0;
 }

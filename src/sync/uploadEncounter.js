@@ -1,0 +1,101 @@
+import { MAX_SEGMENT_BATCH_SIZE } from '@api/services/segmentService';
+
+import { applyServerChanges } from './applyServerChanges';
+import { enqueueWholeEncounter, readPendingChanges } from './pendingChanges';
+import { sendSyncOps } from './sendSyncOps';
+
+async function sendEncounter(api, encounter) {
+  return { encounters: [await api.encounters.upsertEncounter(encounter)] };
+}
+
+async function sendSegments(api, upserts) {
+  const { segments, deletedIds } = await api.segments.upsertSegments(
+    upserts[0].encounterId,
+    upserts.map(({ row }) => row),
+  );
+  const deletions = deletedIds.map(id => ({ entity: 'segment', id }));
+  return { segments, deletions };
+}
+
+async function sendNote(api, note) {
+  try {
+    return { notes: [await api.notes.upsertNote(note)] };
+  } catch (error) {
+    if (error.code !== 'deleted') {
+      throw error;
+    }
+    // If its encounter was deleted too, the next pull says so.
+    return { deletions: [{ entity: 'note', id: note.id }] };
+  }
+}
+
+async function uploadSegments({ database, api }, changes) {
+  for (const syncOp of changes.segmentDeletes) {
+    await sendSyncOps(database, [syncOp], () =>
+      api.segments.deleteSegment(syncOp.entityId),
+    );
+  }
+  const upserts = changes.segmentUpserts;
+  for (let start = 0; start < upserts.length; start += MAX_SEGMENT_BATCH_SIZE) {
+    await sendSyncOps(
+      database,
+      upserts.slice(start, start + MAX_SEGMENT_BATCH_SIZE),
+      batch => sendSegments(api, batch),
+    );
+  }
+}
+
+/**
+ * The server takes segments only for an encounter that it has, and must not see
+ * `ready` before it has them all, or another device could draft from half a
+ * transcript.
+ */
+async function uploadTranscript({ database, api }, changes) {
+  const { encounterUpsert, segmentUpserts } = changes;
+  const encounter = encounterUpsert?.row;
+  if (encounter && !encounter.isOnServer && segmentUpserts.length > 0) {
+    await api.encounters.upsertEncounter({
+      ...encounter,
+      status: encounter.status === 'ready' ? 'transcribing' : encounter.status,
+      updatedAt: encounter.updatedAt - 1,
+    });
+  }
+  await uploadSegments({ database, api }, changes);
+  if (encounter) {
+    await sendSyncOps(database, [encounterUpsert], () =>
+      sendEncounter(api, encounter),
+    );
+  }
+}
+
+async function uploadChanges({ database, api }, encounterId) {
+  const changes = await readPendingChanges(database, encounterId);
+  if (changes.encounterDelete) {
+    await sendSyncOps(database, [changes.encounterDelete], () =>
+      api.encounters.deleteEncounter(encounterId),
+    );
+    return;
+  }
+  await uploadTranscript({ database, api }, changes);
+  for (const syncOp of changes.noteUpserts) {
+    await sendSyncOps(database, [syncOp], () => sendNote(api, syncOp.row));
+  }
+}
+
+/** Uploads the SyncOps that `encounterId` has now. Rejects at the first failure that a retry could fix. */
+export async function uploadEncounter({ database, api }, encounterId) {
+  try {
+    await uploadChanges({ database, api }, encounterId);
+  } catch (error) {
+    if (error.code === 'deleted') {
+      const deletions = [{ entity: 'encounter', id: encounterId }];
+      await applyServerChanges(database, { deletions });
+      return;
+    }
+    if (error.code === 'not_found') {
+      // The server was restored from a backup that predates this encounter.
+      await enqueueWholeEncounter(database, encounterId);
+    }
+    throw error;
+  }
+}
