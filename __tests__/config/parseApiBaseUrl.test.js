@@ -1,0 +1,31 @@
+import { parseApiBaseUrl } from '@config/parseApiBaseUrl';
+
+describe('parseApiBaseUrl', () => {
+  it.each([
+    'https://windrow.example.org',
+    'https://windrow.example.org/',
+    ' HTTPS://windrow.example.org ',
+  ])('normalizes %j', value => {
+    expect(parseApiBaseUrl(value, { isHttpAllowed: false })).toBe(
+      'https://windrow.example.org',
+    );
+  });
+
+  it.each([
+    undefined,
+    '',
+    'https://',
+    'windrow.example.org',
+    'http://windrow.example.org',
+  ])('rejects %j in a release build', value => {
+    expect(() => parseApiBaseUrl(value, { isHttpAllowed: false })).toThrow(
+      'API_BASE_URL must be an https URL',
+    );
+  });
+
+  it('accepts http in a debug build', () => {
+    expect(
+      parseApiBaseUrl('http://localhost:9000', { isHttpAllowed: true }),
+    ).toBe('http://localhost:9000');
+  });
+});

@@ -1,0 +1,5 @@
+import { Vibration } from 'react-native';
+
+export const vibration = {
+  vibrate: () => Vibration.vibrate(),
+};
