@@ -2,6 +2,8 @@ package domain
 
 import "time"
 
+const maxIDLength = 128
+
 // DraftRequestKey identifies a DraftRequest. It is all that a job holds, so
 // Redis never stores clinical text.
 type DraftRequestKey struct {
@@ -21,13 +23,23 @@ type DraftRequest struct {
 	BaseUpdatedAt *time.Time
 }
 
+// Normalize puts r in its stored form, or returns an error that names an invalid field.
+func (r *DraftRequest) Normalize() error {
+	// A note with a longer id would fail the app's validation of every later pull.
+	if length := len(r.GetNoteID()); length > maxIDLength {
+		return Errorf(CodeInvalidRequest, "encounterId gives a note id of length %d, which exceeds limit %d", length, maxIDLength)
+	}
+	r.Language = CanonicalizeLanguageTag(r.Language)
+	return normalizeTimeField("baseUpdatedAt", r.BaseUpdatedAt)
+}
+
 // GetNoteID returns the id of the requested note.
-func (r DraftRequest) GetNoteID() string {
+func (r *DraftRequest) GetNoteID() string {
 	return BuildNoteID(r.EncounterID, r.NoteType)
 }
 
 // CanReplace reports whether a new draft may overwrite storedNote, which is nil when there is none.
-func (r DraftRequest) CanReplace(storedNote *Note) bool {
+func (r *DraftRequest) CanReplace(storedNote *Note) bool {
 	if storedNote == nil {
 		return true
 	}
@@ -42,7 +54,7 @@ type DraftJob struct {
 	// IsLeased is true while a live worker runs the job.
 	IsLeased   bool
 	IsFinished bool
-	// Failure is set when the job finished without a note.
+	// Failure is set when the model failed or timed out.
 	Failure *Error
 }
 
@@ -50,4 +62,13 @@ type DraftJob struct {
 type Visit struct {
 	Encounter Encounter
 	Segments  []TranscriptSegment
+}
+
+// DraftSources is one consistent read of everything that a draft depends on.
+type DraftSources struct {
+	// Visits is in date order, and ends with the requested encounter.
+	Visits []Visit
+	// StoredNote is nil when the encounter has no note of the requested type.
+	StoredNote        *Note
+	ClinicianLanguage string
 }

@@ -1,0 +1,93 @@
+// Package queue carries draft jobs between instances through Redis. It stores ids only.
+package queue
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+
+	"windrow/server/internal/domain"
+)
+
+const (
+	draftTaskType = "draft"
+	redisTimeout  = 2 * time.Second
+	// uniquenessPeriod limits how often a waiting request adds a task for the same job. A TaskID
+	// cannot do this, because it stays taken after a dead worker's task is archived.
+	uniquenessPeriod = 5 * time.Second
+)
+
+// Queue is the asynq queue of one deployment.
+type Queue struct {
+	redisClient *redis.Client
+	taskClient  *asynq.Client
+	name        string
+	logger      *slog.Logger
+}
+
+// New returns the queue of deploymentID. It does not connect to Redis.
+func New(redisClient *redis.Client, deploymentID string, logger *slog.Logger) *Queue {
+	return &Queue{
+		redisClient: redisClient,
+		taskClient:  asynq.NewClientFromRedisClient(redisClient),
+		name:        "windrow:" + deploymentID + ":drafts",
+		logger:      logger,
+	}
+}
+
+// EnqueueJob adds a task for key, unless one was added within uniquenessPeriod and has not ended.
+func (q *Queue) EnqueueJob(ctx context.Context, key domain.DraftRequestKey) error {
+	payload, err := json.Marshal(key)
+	if err != nil {
+		return err
+	}
+	// The job is already stored, so it must run even if the phone disconnects now.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
+	defer cancel()
+	_, err = q.taskClient.EnqueueContext(ctx, asynq.NewTask(draftTaskType, payload),
+		asynq.Queue(q.name), asynq.MaxRetry(0), asynq.Unique(uniquenessPeriod))
+	if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
+		return fmt.Errorf("%w: %w", domain.Errorf(domain.CodeQueueUnavailable, "the job queue cannot reach Redis"), err)
+	}
+	return nil
+}
+
+// PublishJobEnd wakes the requests that wait for key, on every instance.
+func (q *Queue) PublishJobEnd(ctx context.Context, key domain.DraftRequestKey) {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	if err := q.redisClient.Publish(ctx, q.getChannelName(key), "").Err(); err != nil {
+		q.logger.WarnContext(ctx, "publish of job end failed", "error", err)
+	}
+}
+
+// SubscribeToJobEnd returns a channel that receives once, at the next PublishJobEnd
+// of key. It receives nothing if Redis is down. The subscription ends with ctx.
+func (q *Queue) SubscribeToJobEnd(ctx context.Context, key domain.DraftRequestKey) <-chan struct{} {
+	subscribeCtx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	subscription := q.redisClient.Subscribe(subscribeCtx, q.getChannelName(key))
+	context.AfterFunc(ctx, func() { _ = subscription.Close() })
+
+	jobEnded := make(chan struct{}, 1)
+	// The first reply confirms the subscription.
+	if _, err := subscription.Receive(subscribeCtx); err != nil {
+		return jobEnded
+	}
+	go func() {
+		if _, err := subscription.ReceiveMessage(ctx); err == nil {
+			jobEnded <- struct{}{}
+		}
+	}()
+	return jobEnded
+}
+
+func (q *Queue) getChannelName(key domain.DraftRequestKey) string {
+	return q.name + ":" + key.UserID + ":" + key.RequestID
+}
