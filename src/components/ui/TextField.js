@@ -1,16 +1,9 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import {
-  createThemedStyles,
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  textStyles,
-  useTheme,
-} from '@theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE, sizes, spacing, textStyles, useTheme } from '@theme';
 import Field from './Field';
 import Icon from './Icon';
+import { useInputBoxStyle } from './useInputBoxStyle';
 
 /** Other props, `ref` included, go to the `TextInput`. `trailing` is an element inside the border. */
 export default function TextField({
@@ -25,7 +18,7 @@ export default function TextField({
   inputStyle,
   ...inputProps
 }) {
-  const styles = useStyles();
+  const getBoxStyle = useInputBoxStyle();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -42,9 +35,8 @@ export default function TextField({
     <Field label={label} hint={hint} error={error} style={style}>
       <View
         style={[
+          getBoxStyle({ isFocused, isInvalid: Boolean(error) }),
           styles.box,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
         ]}
       >
         {icon && (
@@ -59,6 +51,7 @@ export default function TextField({
           onBlur={handleBlur}
           style={[
             styles.input,
+            { color: colors.text },
             inputProps.multiline && styles.multiline,
             inputStyle,
           ]}
@@ -70,24 +63,8 @@ export default function TextField({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.control,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
-  },
-  focused: {
-    borderColor: colors.primary,
-    boxShadow: `0 0 0 1px ${colors.primary}`,
-  },
-  invalid: {
-    borderColor: colors.danger,
-    boxShadow: `0 0 0 1px ${colors.danger}`,
-  },
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center' },
   icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
   // No line height: iOS draws a single-line input's text off center with one.
   input: {
@@ -99,11 +76,10 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
-    color: colors.text,
   },
   multiline: {
     minHeight: 2 * sizes.control,
     lineHeight: textStyles.body.lineHeight,
     textAlignVertical: 'top',
   },
-}));
+});
