@@ -1,0 +1,10 @@
+import { NOTE_TYPES } from '@api/generated/noteTypes';
+import { selectTranslation } from './selectTranslation';
+
+export function getNoteType(type) {
+  return NOTE_TYPES.find(noteType => noteType.type === type);
+}
+
+export function getNoteTitle(type, languageTag) {
+  return selectTranslation(getNoteType(type).titles, languageTag);
+}
