@@ -1,16 +1,5 @@
 import { SAMPLES_PER_MS } from '@constants/audio';
-
-export function concatenateSamples(arrays) {
-  const samples = new Int16Array(
-    arrays.reduce((count, array) => count + array.length, 0),
-  );
-  let offset = 0;
-  for (const array of arrays) {
-    samples.set(array, offset);
-    offset += array.length;
-  }
-  return samples;
-}
+import { concatenateSamples } from '@utils/concatenateSamples';
 
 /**
  * Joins `clips` (`[{text, samples}]`) with `pauseMs` of silence after each.

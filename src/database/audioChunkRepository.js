@@ -125,6 +125,14 @@ export function getNextPendingChunk(db, languages) {
   );
 }
 
+export async function listEncounterIdsWithOpenChunks(db) {
+  const rows = await db.query(
+    `SELECT DISTINCT encounter_id AS encounterId FROM audio_chunks
+     WHERE ${IS_UNTRANSCRIBED} AND NOT is_closed`,
+  );
+  return rows.map(row => row.encounterId);
+}
+
 /** Without `encounterId`, covers every encounter. */
 export async function listPendingChunkLanguages(db, encounterId = null) {
   const rows = await db.query(

@@ -1,0 +1,41 @@
+import { splitSentences } from './splitSentences';
+import { getSourceTimeMs, getTotalDurationMs } from './timeRanges';
+
+const MAX_PAUSE_DISTANCE_MS = 1200;
+
+/** Returns the nearest of `pauseOffsetsMs`, or `offsetMs` itself when none is near. */
+function alignWithPause(offsetMs, pauseOffsetsMs) {
+  const getDistanceMs = pauseOffsetMs => Math.abs(pauseOffsetMs - offsetMs);
+  const [nearestOffsetMs] = pauseOffsetsMs
+    .filter(candidate => getDistanceMs(candidate) <= MAX_PAUSE_DISTANCE_MS)
+    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
+  return nearestOffsetMs ?? offsetMs;
+}
+
+/**
+ * Splits `text` into sentences and estimates their times, assuming that it was
+ * spoken at a constant rate during `utterances`. Offsets count speech time only.
+ */
+export function segmentWithoutTimestamps(text, utterances) {
+  const msPerCharacter = getTotalDurationMs(utterances) / text.length;
+  const pauseOffsetsMs = utterances.map((_, index) =>
+    getTotalDurationMs(utterances.slice(0, index + 1)),
+  );
+  let characterCount = 0;
+  let endOffsetMs = 0;
+
+  return splitSentences(text).map(sentence => {
+    const startOffsetMs = endOffsetMs;
+    characterCount += sentence.length;
+    endOffsetMs = alignWithPause(
+      Math.max(startOffsetMs + 1, characterCount * msPerCharacter),
+      pauseOffsetsMs.filter(offsetMs => offsetMs > startOffsetMs),
+    );
+    return {
+      startMs: getSourceTimeMs(utterances, startOffsetMs),
+      // The last millisecond is mapped, so that the following pause is excluded.
+      endMs: getSourceTimeMs(utterances, endOffsetMs - 1) + 1,
+      text: sentence,
+    };
+  });
+}
