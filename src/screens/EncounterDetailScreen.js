@@ -7,25 +7,18 @@ import MissingRowScreen from '@components/transcript/MissingRowScreen';
 import TranscriptView from '@components/transcript/TranscriptView';
 import IconButton from '@components/ui/IconButton';
 import Screen from '@components/ui/Screen';
-import { getEncounter } from '@database/encounterRepository';
-import { useDatabaseQuery } from '@hooks/useDatabaseQuery';
 import { useDeleteEncounter } from '@hooks/useDeleteEncounter';
+import { useEncounter } from '@hooks/useEncounter';
 import { formatDateTime } from '@utils/formatDate';
 import { formatDuration } from '@utils/formatDuration';
 
 const Tabs = createBottomTabNavigator();
 
-const renderTabBar = props => <EncounterTabBar {...props} />;
-
 export default function EncounterDetailScreen({ navigation, route }) {
   const { encounterId, tab = 'Transcript' } = route.params;
   const { t, i18n } = useTranslation('transcript');
   const deleteEncounter = useDeleteEncounter();
-  const query = useDatabaseQuery({
-    queryKey: ['encounter', encounterId],
-    tables: ['encounters'],
-    queryFn: database => getEncounter(database, encounterId),
-  });
+  const query = useEncounter(encounterId);
   const encounter = query.data;
 
   const handleDelete = async () => {
@@ -33,6 +26,10 @@ export default function EncounterDetailScreen({ navigation, route }) {
       navigation.goBack();
     }
   };
+
+  const renderTabBar = props => (
+    <EncounterTabBar {...props} screenParams={route.params} />
+  );
 
   if (!encounter) {
     return (

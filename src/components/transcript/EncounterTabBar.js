@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import Icon from '@components/ui/Icon';
 import Text from '@components/ui/Text';
@@ -24,9 +25,20 @@ export default function EncounterTabBar({
   descriptors,
   navigation,
   insets,
+  screenParams,
 }) {
   const styles = useStyles();
   const columnStyle = useColumnStyle('form');
+
+  // `initialRouteName` misses a return to the mounted screen, as after Resume and Stop.
+  const selectTab = useEffectEvent(name => {
+    if (name && name !== state.routes[state.index].name) {
+      navigation.navigate(name);
+    }
+  });
+  useEffect(() => {
+    selectTab(screenParams.tab);
+  }, [screenParams]);
 
   const renderTab = ({ key, name }, index) => {
     const { title } = descriptors[key].options;

@@ -29,13 +29,10 @@ export default function TranscriptionNotice({ encounterId }) {
     );
   }
   return (
-    <>
-      <Notice
-        icon="clock-outline"
-        title={t('status.speechModelTitle')}
-        message={t('status.speechModelMessage')}
-      />
-      <SpeechModelNotice languages={languages} />
-    </>
+    <SpeechModelNotice
+      languages={languages}
+      title={t('status.speechModelTitle')}
+      message={t('status.speechModelMessage')}
+    />
   );
 }
