@@ -22,6 +22,7 @@ func SplitWords(text string) []string {
 		case unicode.IsLetter(characters[start]):
 			end = findWordEnd(characters, start)
 			words = append(words, strings.ReplaceAll(string(characters[start:end]), ".", ""))
+		case isJoiningHyphen(characters, start):
 		case characters[start] == '\n' || !unicode.IsSpace(characters[start]):
 			words = append(words, string(characters[start]))
 		}
@@ -39,6 +40,12 @@ func getCharacter(characters []rune, index int) rune {
 
 func isDigit(character rune) bool {
 	return character >= '0' && character <= '9'
+}
+
+// isJoiningHyphen matches the hyphens of "twenty-five" and "10-day", which read as spaces.
+func isJoiningHyphen(characters []rune, index int) bool {
+	return characters[index] == '-' &&
+		(unicode.IsLetter(getCharacter(characters, index-1)) || unicode.IsLetter(getCharacter(characters, index+1)))
 }
 
 func isNumeralStart(characters []rune, index int) bool {

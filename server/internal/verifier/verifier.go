@@ -1,17 +1,37 @@
 // Package verifier checks, by deterministic rules, that a statement's citations support it.
+//
+// The parse_*.go files turn a statement and a transcript into the same annotated
+// tokens, using the word lists in data/. Each check_*.go file compares one kind of token.
 package verifier
 
 import (
 	"slices"
 
 	"windrow/server/internal/domain"
-	"windrow/server/internal/lexicon"
 )
 
 // The values of Statement.Reason that the verifier gives.
 const (
-	ReasonCitation   = "citation"
-	ReasonMedication = "medication"
+	ReasonCitation    = "citation"
+	ReasonMedication  = "medication"
+	ReasonDose        = "dose"
+	ReasonUnit        = "unit"
+	ReasonNumber      = "number"
+	ReasonFrequency   = "frequency"
+	ReasonLaterality  = "laterality"
+	ReasonNegation    = "negation"
+	ReasonSuperseded  = "superseded"
+	ReasonTranslation = "translation"
+)
+
+// A check returns the reason why evidence does not support statement, or "".
+type check func(statement, evidence passage) (reason string)
+
+var (
+	// basicChecks need only digits and medication names, so they apply to every language.
+	basicChecks = []check{checkMedications, checkDoses, checkNumbers}
+	// fullChecks need the word lists of both the statement's and the evidence's language.
+	fullChecks = slices.Concat(basicChecks, []check{checkFrequencies, checkLaterality, checkNegation})
 )
 
 // Options describes the statement to verify.
@@ -20,71 +40,79 @@ type Options struct {
 	Language string
 	// ReviewLanguage is the BCP 47 tag of the statement's ReviewText.
 	ReviewLanguage string
-	// RequireLatestDose rejects a dose that a later part of the transcript replaced.
+	// RequireLatestDose rejects a dose, frequency or medication that the transcript later changed or stopped.
 	RequireLatestDose bool
 }
 
-// Verifier checks statements against one transcript.
+// Verifier checks statements against one transcript. It is safe for concurrent use.
 type Verifier struct {
-	segments             []domain.TranscriptSegment
-	medicationsBySegment map[string][]string
+	segments           []domain.TranscriptSegment
+	segmentIndexesByID map[string]int
+	transcript         passage
+	tokensBySegment    []passage
+	latestOrders       latestOrders
+}
+
+type parsedText struct {
+	tokens passage
+	// hasVocabulary is true when all of the text is in a language that has word lists.
+	hasVocabulary bool
 }
 
 // New parses segments, which are those of all source encounters in spoken order.
 func New(segments []domain.TranscriptSegment) *Verifier {
-	verifier := &Verifier{segments: segments, medicationsBySegment: map[string][]string{}}
-	for _, segment := range segments {
-		verifier.medicationsBySegment[segment.ID] = listMedications(segment.Text)
+	transcript := parseSegments(segments)
+	verifier := &Verifier{
+		segments:           segments,
+		segmentIndexesByID: make(map[string]int, len(segments)),
+		transcript:         transcript,
+		tokensBySegment:    make([]passage, len(segments)),
+		latestOrders:       findLatestOrders(transcript),
+	}
+	for index, segment := range segments {
+		verifier.segmentIndexesByID[segment.ID] = index
+	}
+	for _, token := range transcript {
+		verifier.tokensBySegment[token.segmentIndex] = append(verifier.tokensBySegment[token.segmentIndex], token)
 	}
 	return verifier
 }
 
-// VerifyStatement returns the reason why statement is unsupported, or "" when it is supported.
-func (v *Verifier) VerifyStatement(statement domain.Statement, _ Options) (reason string) {
-	if len(statement.SegmentIDs) == 0 {
+// VerifyStatement returns the reason why statement is unsupported, or "" when no rule objects to it.
+func (v *Verifier) VerifyStatement(statement domain.Statement, options Options) (reason string) {
+	evidence, areCitationsValid := v.collectEvidence(statement.SegmentIDs)
+	if !areCitationsValid {
 		return ReasonCitation
 	}
-	var citedNames []string
-	for _, segmentID := range statement.SegmentIDs {
-		names, exists := v.medicationsBySegment[segmentID]
-		if !exists {
-			return ReasonCitation
-		}
-		citedNames = append(citedNames, names...)
+	text := parseText(statement.Text, options.Language)
+	if reason := v.verifyText(text, evidence, options); reason != "" || statement.ReviewText == "" {
+		return reason
 	}
-	for _, name := range listMedications(statement.Text + "\n" + statement.ReviewText) {
-		if !slices.Contains(citedNames, name) {
-			return ReasonMedication
+	review := parseText(statement.ReviewText, options.ReviewLanguage)
+	if !isFaithfulTranslation(text, review) {
+		return ReasonTranslation
+	}
+	return v.verifyText(review, evidence, options)
+}
+
+func (v *Verifier) verifyText(text, evidence parsedText, options Options) (reason string) {
+	if reason = compareTexts(text, evidence); reason == "" && options.RequireLatestDose {
+		return v.latestOrders.checkStatement(text.tokens)
+	}
+	return reason
+}
+
+// compareTexts returns the reason of the first check that fails, or "".
+func compareTexts(statement, evidence parsedText) string {
+	checks := basicChecks
+	if statement.hasVocabulary && evidence.hasVocabulary {
+		checks = fullChecks
+	}
+	evidenceTokens := removeCorrectedValues(statement.tokens, evidence.tokens)
+	for _, check := range checks {
+		if reason := check(statement.tokens, evidenceTokens); reason != "" {
+			return reason
 		}
 	}
 	return ""
-}
-
-// FindOmittedMedications returns one statement for each spoken medication that statements do not name.
-func (v *Verifier) FindOmittedMedications(statements []domain.Statement) []domain.Statement {
-	var knownNames []string
-	for _, statement := range statements {
-		knownNames = append(knownNames, listMedications(statement.Text+"\n"+statement.ReviewText)...)
-	}
-	omissions := []domain.Statement{}
-	for _, segment := range slices.Backward(v.segments) {
-		for _, name := range v.medicationsBySegment[segment.ID] {
-			if !slices.Contains(knownNames, name) {
-				knownNames = append(knownNames, name)
-				omissions = append(omissions, domain.Statement{Text: name, SegmentIDs: []string{segment.ID}})
-			}
-		}
-	}
-	return omissions
-}
-
-func listMedications(text string) []string {
-	var names []string
-	words := lexicon.SplitWords(text)
-	for index := range words {
-		if medication, _ := lexicon.MatchMedication(words[index:]); medication != nil {
-			names = append(names, medication.Name)
-		}
-	}
-	return names
 }

@@ -1,0 +1,119 @@
+package verifier
+
+import "slices"
+
+const (
+	// maxDoseDistance is the number of tokens within which a dose belongs to the medication before it.
+	maxDoseDistance = 25
+	// maxScheduleContentWords allows "ibuprofen with food for knee pain twice a day".
+	maxScheduleContentWords = 4
+	// maxCueDistance reaches the dose in "used to take lisinopril 10 mg".
+	maxCueDistance = 4
+)
+
+// markDoseChanges marks the quantities that are a former value, a new value or an upper limit.
+func markDoseChanges(tokens passage) {
+	for index, token := range tokens {
+		if !token.isQuantity() {
+			continue
+		}
+		cues := listCueTokens(tokens, index)
+		isRangeEnd := isRangeAt(tokens, index-2) && !tokens[index-2].quantity.isFormer
+		token.quantity.isTarget = tokens.getToken(index-1).hasRole(roleTarget) && !isRangeEnd
+		token.quantity.isFormer = cues.containsRole(roleFormer) && !cues.containsRole(roleTarget)
+		token.quantity.isLimit = cues.containsRole(roleLimit)
+		// The schedule in "from 10 mg daily" or "at most 3 g a day" shares the cue of its dose.
+		if previous := tokens.getToken(index - 1); token.quantity.isSchedule() && previous.isQuantity() {
+			token.quantity.isFormer, token.quantity.isLimit = previous.quantity.isFormer, previous.quantity.isLimit
+		}
+	}
+}
+
+// listCueTokens returns the tokens that lead up to the quantity at index.
+func listCueTokens(tokens passage, index int) passage {
+	start := index
+	for start > index-maxCueDistance {
+		previous := tokens.getToken(start - 1)
+		if previous.isQuantity() || previous.hasRole(roleSentenceEnd|roleComma) || (previous.isContentWord() && !previous.isMedication()) {
+			break
+		}
+		start--
+	}
+	return tokens[start:index]
+}
+
+// bindMedications gives each dose and schedule the medication that it belongs to.
+func bindMedications(tokens passage) {
+	var (
+		medicationName string
+		// anchorIndex is the index of that medication, or of the last quantity bound to it.
+		anchorIndex int
+		// dosedName names the medication of the last dose.
+		dosedName string
+	)
+	for index, token := range tokens {
+		if token.isMedication() && !isReplacedMedication(tokens, index) {
+			medicationName, anchorIndex = token.medication.Name, index
+		}
+		if index-anchorIndex > maxDoseDistance {
+			medicationName = ""
+		}
+		if !token.isQuantity() || token.quantity.isImplied {
+			continue
+		}
+		isDoseExpected := medicationName != "" && medicationName != dosedName && !tokens[anchorIndex:index].containsRole(roleSentenceEnd|roleAnd)
+		if name := findFollowingMedication(tokens, index, isDoseExpected); name != "" {
+			token.quantity.medicationName = name
+		} else if medicationName != "" && belongsToAnchor(tokens, anchorIndex, index) {
+			token.quantity.medicationName, anchorIndex = medicationName, index
+		}
+		if token.quantity.isDose() {
+			dosedName = token.quantity.medicationName
+		}
+	}
+}
+
+// isReplacedMedication matches the second name in "losartan instead of lisinopril, 50 mg".
+func isReplacedMedication(tokens passage, index int) bool {
+	return listCueTokens(tokens, index).containsRole(roleFormer) && !listCueTokens(tokens, index).containsRole(roleTarget) &&
+		!tokens.getToken(index+1).isQuantity() && slices.ContainsFunc(tokens.getRange(index-maxCueDistance, index), (*token).isMedication)
+}
+
+// findFollowingMedication returns the medication of "400 to 600 mg of ibuprofen" or "10 mg lisinopril".
+// When isDoseExpected, an earlier medication still lacks its dose, and only "of" overrides that.
+func findFollowingMedication(tokens passage, index int, isDoseExpected bool) string {
+	dose := tokens[index].quantity
+	if !dose.isDose() && (dose.hasUnit() || dose.isIndefinite) {
+		return ""
+	}
+	if isRangeAt(tokens, index) {
+		index += 2
+	}
+	if tokens.getToken(index+1).unit.dimension == dimensionDoseForm || tokens.getToken(index+1).hasDimension(dimensionFrequency) {
+		index++
+	}
+	hasOf := tokens.getToken(index + 1).hasRole(roleOf)
+	next := tokens.getToken(tokens.skipRoles(index+1, roleOf|roleDeterminer))
+	if next.isMedication() && (hasOf || (dose.hasUnit() && !isDoseExpected)) {
+		return next.medication.Name
+	}
+	return ""
+}
+
+// belongsToAnchor reports whether the quantity at index continues the medication order at anchorIndex.
+func belongsToAnchor(tokens passage, anchorIndex, index int) bool {
+	quantity, gap := tokens[index].quantity, tokens[anchorIndex+1:index]
+	contentWordCount := len(filterSlice(gap, (*token).isContentWord))
+	switch {
+	case quantity.isDose():
+		return true
+	case quantity.isSchedule():
+		// In "ibuprofen, and ice it twice a day", the schedule is that of another action.
+		laterClauses := gap[len(gap.cutAtRole(roleSentenceEnd|roleComma|roleAnd|roleClauseStart)):]
+		return quantity.isTarget || (contentWordCount <= maxScheduleContentWords && !slices.ContainsFunc(laterClauses, (*token).isContentWord))
+	case quantity.hasUnit() || quantity.isIndefinite || gap.containsRole(roleLabel):
+		return false
+	}
+	// A number without a unit is a dose in "raise the lisinopril to twenty", but not in "lisinopril, and two other things".
+	return len(gap) == 0 || (contentWordCount == 0 && (quantity.isTarget || !tokens.getToken(index+1).isContentWord()))
+}

@@ -1,0 +1,123 @@
+package verifier
+
+import "slices"
+
+type polarity int
+
+const (
+	polarityAffirmed polarity = iota
+	polarityUncertain
+	polarityNegated
+	// polarityStopped is the negation of an order: "stop the lisinopril".
+	polarityStopped
+)
+
+const (
+	// Speech has few full stops, so a cue is certain for only its first content words, and ends after a few more.
+	maxCertainContentWords = 3
+	maxScopeContentWords   = 8
+	// maxAntecedentDistance is the number of tokens that the "that" of "stop that" reaches back.
+	maxAntecedentDistance = 15
+)
+
+func (p polarity) isNegative() bool {
+	return p == polarityNegated || p == polarityStopped
+}
+
+// scope is the run of tokens that one cue governs.
+type scope struct {
+	polarity polarity
+	cueIndex int
+	// contentWordCount counts from the cue, and itemWordCount from the last list separator.
+	contentWordCount, itemWordCount int
+	// isInModifier is true after "no pain with", whose object is neither affirmed nor negated.
+	isInModifier bool
+}
+
+// markPolarity records whether each token is affirmed, negated or uncertain.
+func markPolarity(tokens passage) {
+	var current scope
+	for index, token := range tokens {
+		if current.isEndedBy(tokens, index) {
+			current.markAntecedent(tokens)
+			current = scope{cueIndex: index}
+		}
+		if token.isContentWord() {
+			current.contentWordCount++
+			current.itemWordCount++
+		}
+		if current.polarity == polarityAffirmed && isQuestionStart(tokens, index) {
+			current = scope{polarity: findAnswerPolarity(tokens, index), cueIndex: index}
+		}
+		token.polarity = current.getPolarity()
+		current = current.advance(tokens, index)
+	}
+}
+
+func (s scope) isEndedBy(tokens passage, index int) bool {
+	token := tokens[index]
+	// The "no" of "No, I have a cough" answers a question and governs nothing.
+	isAfterAnswer := index == s.cueIndex+1 && tokens[s.cueIndex].hasRole(roleNo)
+	return token.hasRole(roleSentenceEnd|roleContrast|roleCorrection) ||
+		(isAfterAnswer && token.hasRole(roleComma|roleClauseStart)) ||
+		(s.contentWordCount > 0 && token.hasRole(roleClauseStart|roleAffirmation)) ||
+		s.itemWordCount >= maxScopeContentWords
+}
+
+func (s scope) getPolarity() polarity {
+	if s.polarity.isNegative() && (s.isInModifier || s.itemWordCount > maxCertainContentWords) {
+		return polarityUncertain
+	}
+	return s.polarity
+}
+
+// advance returns the scope that governs the token after index.
+func (s scope) advance(tokens passage, index int) scope {
+	token := tokens[index]
+	// "Don't stop the aspirin" is a double negation, and "if it doesn't help" is a condition.
+	isCuePending := s.polarity != polarityAffirmed && s.contentWordCount == 0
+	switch {
+	case token.hasRole(roleUncertain | roleLimit):
+		return scope{polarity: polarityUncertain, cueIndex: index}
+	case token.hasRole(roleNegation|roleStop) && s.polarity == polarityUncertain && tokens[s.cueIndex].hasRole(roleUncertain):
+		return s
+	case token.hasRole(roleStop) && isCuePending && s.polarity == polarityNegated:
+		return scope{cueIndex: index}
+	case token.hasRole(roleStop):
+		return scope{polarity: polarityStopped, cueIndex: index}
+	case token.hasRole(roleNegation):
+		return scope{polarity: polarityNegated, cueIndex: index}
+	case token.hasRole(roleOr):
+		s.itemWordCount = 0
+	case token.hasRole(roleComma|roleAnd) && isListItemAt(tokens, index+1):
+		s.itemWordCount = 0
+	case token.hasRole(roleComma|roleAnd|rolePreposition|roleTarget) && !isCuePending:
+		s.isInModifier = true
+	}
+	return s
+}
+
+// isListItemAt tells "no fever, chills or cough" from "no fever, and the cough is better".
+func isListItemAt(tokens passage, index int) bool {
+	index = tokens.skipRoles(index, roleAnd|roleOr|roleQuestion)
+	item := tokens.getRange(index, index+maxCertainContentWords).cutAtRole(roleSentenceEnd | roleComma | roleAnd | roleOr)
+	return len(item) < maxCertainContentWords && len(filterSlice(item, (*token).isContentWord)) == len(item)
+}
+
+// markAntecedent applies a negation that ended without an object to the words before it.
+func (s scope) markAntecedent(tokens passage) {
+	cue := tokens[s.cueIndex]
+	if !s.polarity.isNegative() || s.contentWordCount > 0 || !cue.hasRole(roleNegation|roleStop) {
+		return
+	}
+	// "Aspirin was stopped" negates its own clause. "Stop that" refers to something further back.
+	isSameClause := true
+	for _, token := range slices.Backward(tokens.getRange(s.cueIndex-maxAntecedentDistance, s.cueIndex)) {
+		isSameClause = isSameClause && !token.hasRole(roleSentenceEnd|roleComma|roleAnd|roleContrast|roleClauseStart)
+		if isSameClause && cue.hasRole(roleTrailing) {
+			token.polarity = s.polarity
+		} else if token.polarity == polarityAffirmed {
+			token.polarity = polarityUncertain
+		}
+	}
+}
