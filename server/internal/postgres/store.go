@@ -26,6 +26,11 @@ func NewStore(pool *pgxpool.Pool, publisher RevisionPublisher) *Store {
 	return &Store{pool: pool, publisher: publisher}
 }
 
+// Ping fails with CodeDatabaseUnavailable while PostgreSQL does not answer.
+func (s *Store) Ping(ctx context.Context) error {
+	return translateError(s.pool.Ping(ctx))
+}
+
 // UserTx is a transaction that holds one user's row lock. Its methods reach only that user's rows.
 type UserTx struct {
 	conn   *pgxpool.Conn
