@@ -135,7 +135,12 @@ paths:
       - $ref: '#/components/parameters/PathId'
     put:
       operationId: upsertSegments
-      summary: 'Store a batch of one encounter''s segments. Accepts `Content-Encoding: gzip`.'
+      summary: Store a batch of one encounter's segments, or store none of them.
+      description: |
+        A gzip body is recognized by its first two bytes, with or without
+        `Content-Encoding`, since Android removes that header. 404 when the
+        encounter is unknown, 410 when it was deleted, and 400 when an id is
+        repeated or belongs to another encounter.
       requestBody:
         required: true
         content:
@@ -238,7 +243,10 @@ paths:
   /events:
     get:
       operationId: streamEvents
-      summary: Open a WebSocket that sends a message whenever the user's cursor moves.
+      summary: Open a WebSocket that sends the user's cursor at once, and whenever it moves.
+      description: |
+        The server pings every 30 seconds. It closes with code 4401 when the
+        session ends, and with 1001 when it shuts down.
       responses:
         '101':
           description: Each message is one JSON value of this schema.
@@ -441,9 +449,11 @@ components:
 
     EncounterStatus:
       type: string
+      description: The value `deleted` stays on the phone, which sends DELETE instead.
       enum: [recording, paused, captured, transcribing, ready, deleted]
     Encounter:
       type: object
+      description: Its id has at most 100 characters, because its notes' ids extend it.
       required: [id, patientLabel, setting, spokenLanguages, status, startedAt, durationSec, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -504,7 +514,7 @@ components:
       properties:
         segments:
           type: array
-          description: The stored rows that beat the upload.
+          description: The stored rows that beat the upload and differ from it.
           items: { $ref: '#/components/schemas/TranscriptSegment' }
         deletedIds:
           type: array
@@ -535,7 +545,7 @@ components:
           description: |
             Why the statement is unsupported: citation, number, dose, unit,
             frequency, medication, laterality, negation, superseded,
-            translation or entailment.
+            translation, entailment or length.
           maxLength: 200
     Section:
       type: object

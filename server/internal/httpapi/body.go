@@ -1,0 +1,65 @@
+package httpapi
+
+import (
+	"bytes"
+	"compress/gzip"
+	"encoding/json"
+	"errors"
+	"io"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	casesensitivejson "sigs.k8s.io/json"
+
+	"windrow/server/internal/domain"
+)
+
+const maxBodySizeBytes = 2 << 20
+
+var (
+	gzipMagicNumber = []byte{0x1f, 0x8b}
+	errBodyTooLarge = domain.Errorf(domain.CodePayloadTooLarge, "body size exceeds limit %d bytes", maxBodySizeBytes)
+)
+
+// readBody returns the decompressed body. It detects gzip by content, because React
+// Native on Android removes Content-Encoding from a request with a binary body.
+func readBody(request *http.Request) ([]byte, error) {
+	if request.ContentLength > maxBodySizeBytes {
+		return nil, errBodyTooLarge
+	}
+	body, err := readWithinLimit(request.Body)
+	if err != nil || !bytes.HasPrefix(body, gzipMagicNumber) {
+		return body, err
+	}
+	decompressor, err := gzip.NewReader(bytes.NewReader(body))
+	if err != nil {
+		return nil, domain.Errorf(domain.CodeInvalidRequest, "body has an invalid gzip header")
+	}
+	return readWithinLimit(decompressor)
+}
+
+func readWithinLimit(reader io.Reader) ([]byte, error) {
+	body, err := io.ReadAll(io.LimitReader(reader, maxBodySizeBytes+1))
+	if err != nil {
+		return nil, domain.Errorf(domain.CodeInvalidRequest, "body is incomplete or corrupt")
+	}
+	if len(body) > maxBodySizeBytes {
+		return nil, errBodyTooLarge
+	}
+	return body, nil
+}
+
+// bindJSON decodes the validated body into destination, or replies with 400 and returns false.
+func bindJSON(c *gin.Context, destination any) bool {
+	// encoding/json ignores case, so it would take an unvalidated "TEXT" property for "text".
+	err := casesensitivejson.UnmarshalCaseSensitivePreserveInts(c.MustGet(gin.BodyBytesKey).([]byte), destination)
+	if err == nil {
+		return true
+	}
+	fieldName := "body"
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		fieldName = typeError.Field
+	}
+	abortWithError(c, domain.Errorf(domain.CodeInvalidRequest, "%s cannot be decoded as its declared type", fieldName))
+	return false
+}
