@@ -73,11 +73,15 @@ func applyVerifier(
 		if length > maxStatementLength {
 			return domain.Errorf(domain.CodeModelFailed, "statement length %d exceeds limit %d", length, maxStatementLength)
 		}
-		statements[index].Reason = transcriptVerifier.VerifyStatement(statement.Statement, verifier.Options{
+		reason := transcriptVerifier.VerifyStatement(statement.Statement, verifier.Options{
 			Language:          languages.Note,
 			ReviewLanguage:    languages.Review,
 			RequireLatestDose: definition.ListsCurrentMedications,
 		})
+		if reason == "" && languages.Review != "" && statement.ReviewText == "" {
+			reason = verifier.ReasonTranslation
+		}
+		statements[index].Reason = reason
 	}
 	return nil
 }

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"crypto/rand"
-	"net/http"
 
 	"github.com/gin-gonic/gin"
 
@@ -38,11 +37,7 @@ func (h *DraftHandler) DraftNote(c *gin.Context) {
 		return
 	}
 	note, err := h.service.DraftNote(c.Request.Context(), request)
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	c.JSON(http.StatusOK, toAPINote(note))
+	replyWithJSON(c, toAPINote(note), err)
 }
 
 func toDomainDraftRequest(userID string, body openapi.DraftRequest) (domain.DraftRequest, error) {
