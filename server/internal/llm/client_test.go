@@ -115,10 +115,7 @@ func TestDraftReportsTheContextSizeOfARejectedPrompt(t *testing.T) {
 }
 
 func TestDraftReportsADeadlineWhenTheModelHangs(t *testing.T) {
-	drafter, _ := startDrafter(t, func(call llmtest.Call) llmtest.Reply {
-		<-call.Cancelled
-		return llmtest.Reply{}
-	})
+	drafter, _ := startDrafter(t, llmtest.HangUntilCancelled)
 	ctx, cancel := context.WithTimeout(t.Context(), 50*time.Millisecond)
 	defer cancel()
 

@@ -36,9 +36,14 @@ func New(redisClient *redis.Client, deploymentID string, logger *slog.Logger) *Q
 	return &Queue{
 		redisClient: redisClient,
 		taskClient:  asynq.NewClientFromRedisClient(redisClient),
-		name:        "windrow:" + deploymentID + ":drafts",
+		name:        BuildName(deploymentID),
 		logger:      logger,
 	}
+}
+
+// BuildName returns the text that is in every Redis key and channel of the deployment's queue.
+func BuildName(deploymentID string) string {
+	return "windrow:" + deploymentID + ":drafts"
 }
 
 // EnqueueJob adds a task for key, unless one was added within uniquenessPeriod and has not ended.

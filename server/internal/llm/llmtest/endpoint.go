@@ -3,6 +3,7 @@ package llmtest
 
 import (
 	"cmp"
+	"context"
 	"encoding/json"
 	"io"
 	"maps"
@@ -30,8 +31,8 @@ type Call struct {
 			Schema json.RawMessage `json:"schema"`
 		} `json:"json_schema"`
 	} `json:"response_format"`
-	// Cancelled is closed when the caller disconnects.
-	Cancelled <-chan struct{} `json:"-"`
+	// Context is cancelled when the caller disconnects.
+	Context context.Context `json:"-"`
 }
 
 // GetPrompt returns the user message.
@@ -67,7 +68,7 @@ func StartEndpoint(t testing.TB, script Script) *Endpoint {
 	endpoint := &Endpoint{}
 	router := http.NewServeMux()
 	router.HandleFunc("POST /v1/chat/completions", func(writer http.ResponseWriter, request *http.Request) {
-		call := Call{Header: request.Header, Cancelled: request.Context().Done()}
+		call := Call{Header: request.Header, Context: request.Context()}
 		body, err := io.ReadAll(request.Body)
 		if !assert.NoError(t, err) || !assert.NoError(t, json.Unmarshal(body, &call)) {
 			return

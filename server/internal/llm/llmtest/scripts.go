@@ -36,6 +36,12 @@ func ReplyAlways(reply Reply) Script {
 	return func(Call) Reply { return reply }
 }
 
+// HangUntilCancelled is a Script that never replies.
+func HangUntilCancelled(call Call) Reply {
+	<-call.Context.Done()
+	return Reply{}
+}
+
 // IsEntailmentCheck reports whether c asks for verdicts instead of a draft.
 func (c Call) IsEntailmentCheck() bool {
 	return c.ResponseFormat.JSONSchema.Name == "entailment"

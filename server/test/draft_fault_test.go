@@ -1,0 +1,153 @@
+package test
+
+import (
+	"context"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"windrow/server/internal/domain"
+	"windrow/server/internal/llm/llmtest"
+	"windrow/server/internal/wiring"
+)
+
+// startFixtureAfterModelFailure has a failed request r1 and a model that works again.
+func startFixtureAfterModelFailure(t *testing.T) draftFixture {
+	t.Helper()
+	fixture := startDraftFixture(t, disableDraftPolling)
+	fixture.drafter.SetFailing(true)
+	RequireError(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusBadGateway, domain.CodeModelFailed)
+	fixture.drafter.SetFailing(false)
+	return fixture
+}
+
+func TestRetryWithANewRequestIDSucceedsAfterTheModelRecovers(t *testing.T) {
+	t.Parallel()
+
+	RequireStatus(t, startFixtureAfterModelFailure(t).client.postDraft(buildDraftRequest("r2")), http.StatusOK)
+}
+
+func TestFailedRequestIDDoesNotRunAgain(t *testing.T) {
+	t.Parallel()
+	fixture := startFixtureAfterModelFailure(t)
+
+	RequireError(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusBadGateway, domain.CodeModelFailed)
+
+	assert.Equal(t, 1, fixture.drafter.CountDrafts())
+}
+
+func TestHungModelReturnsModelTimeout(t *testing.T) {
+	t.Parallel()
+	fixture := startDraftFixture(t, func(options *wiring.Options) { options.DraftTimeouts.Job = time.Millisecond })
+	fixture.drafter.SetDelay(time.Hour)
+
+	RequireError(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusGatewayTimeout, domain.CodeModelTimeout)
+}
+
+func TestRetryAfterDraftPendingJoinsTheRunningJob(t *testing.T) {
+	t.Parallel()
+	fixture := startDraftFixture(t)
+	shortTimeoutServer := fixture.server.StartServer(useDrafter(fixture.drafter), func(options *wiring.Options) {
+		options.DraftTimeouts.Reply = time.Millisecond
+	})
+	unblock := fixture.drafter.Block()
+	response := fixture.client.WithServer(shortTimeoutServer).postDraft(buildDraftRequest("r1"))
+	RequireError(t, response, http.StatusGatewayTimeout, domain.CodeDraftPending)
+
+	waitForRetry := fixture.client.startDraft(buildDraftRequest("r1"))
+	fixture.waitForModelCall()
+	unblock()
+
+	RequireStatus(t, waitForRetry(), http.StatusOK)
+	assert.Equal(t, 1, fixture.drafter.CountDrafts())
+}
+
+func TestDraftArrivesByPullAfterThePhoneDisconnects(t *testing.T) {
+	t.Parallel()
+	fixture := startDraftFixture(t)
+	socket := fixture.client.OpenSocket()
+	unblock := fixture.drafter.Block()
+	ctx, disconnect := context.WithCancel(t.Context())
+	go func() {
+		_, _ = fixture.client.TrySend(ctx, http.MethodPost, "/notes/draft", buildDraftRequest("r1"))
+		unblock()
+	}()
+	fixture.waitForModelCall()
+
+	disconnect()
+
+	socket.WaitForCursorAfter(socket.InitialCursor)
+	notes := fixture.client.PullPage(socket.InitialCursor).Notes
+	require.Len(t, notes, 1)
+	assert.Equal(t, new("r1"), notes[0].ModelRequestID)
+}
+
+func TestRetryRecoversTheJobOfAKilledServer(t *testing.T) {
+	t.Parallel()
+	hungModel := llmtest.StartEndpoint(t, llmtest.HangUntilCancelled)
+	process := startProcessWithModel(t, hungModel)
+	client := signInWithTranscript(process.Server)
+	client.startDraft(buildDraftRequest("r1"))
+	require.Eventually(t, func() bool { return len(hungModel.ListCalls()) > 0 }, WaitTimeout, PollInterval)
+
+	process.Kill()
+
+	RequireStatus(t, client.WithServer(process.StartServer()).postDraft(buildDraftRequest("r1")), http.StatusOK)
+}
+
+func TestJobFailsAfterThreeInterruptedAttempts(t *testing.T) {
+	t.Parallel()
+	fixture := startDraftFixture(t)
+	paused, waitForReply := fixture.startQueuedDraft(t)
+	fixture.server.ExecuteSQL(`UPDATE draft_requests SET attempt_count = 3`)
+
+	paused.resume()
+
+	assert.Contains(t, RequireError(t, waitForReply(), http.StatusBadGateway, domain.CodeModelFailed), "interrupted 3 times")
+}
+
+func useShortLease(options *wiring.Options) {
+	options.DraftTimeouts.Lease = 30 * time.Millisecond
+}
+
+func TestRunningJobRenewsItsLease(t *testing.T) {
+	t.Parallel()
+	fixture := startDraftFixture(t, useShortLease, disableDraftPolling)
+	getLeaseExpiry := func() string {
+		return fixture.server.queryStrings(`SELECT lease_expires_at::text FROM draft_requests`)[0]
+	}
+
+	fixture.startBlockedDraft(buildDraftRequest("r1"))
+
+	initialExpiry := getLeaseExpiry()
+	assert.Eventually(t, func() bool { return getLeaseExpiry() != initialExpiry }, WaitTimeout, PollInterval)
+}
+
+func TestDeletingTheEncounterCancelsTheModelCall(t *testing.T) {
+	t.Parallel()
+	hungModel := llmtest.StartEndpoint(t, llmtest.HangUntilCancelled)
+	client := startDraftFixture(t, useModel(hungModel), useShortLease, disableDraftPolling).client
+	client.startDraft(buildDraftRequest("r1"))
+	require.Eventually(t, func() bool { return len(hungModel.ListCalls()) > 0 }, WaitTimeout, PollInterval)
+
+	client.Delete("/encounters/e1")
+
+	assert.Eventually(t, func() bool { return hungModel.ListCalls()[0].Context.Err() != nil }, WaitTimeout, PollInterval)
+}
+
+func TestRetryRecoversAfterADatabaseOutageMidDraft(t *testing.T) {
+	t.Parallel()
+	deployment := NewDeployment(t)
+	databaseProxy := deployment.StartDatabaseProxy()
+	fixture := startDraftFixtureIn(deployment, func(options *wiring.Options) { options.DatabaseURL = databaseProxy.URL })
+	finishDraft := fixture.startBlockedDraft(buildDraftRequest("r1"))
+	databaseProxy.StartOutage()
+	RequireError(t, finishDraft(), http.StatusServiceUnavailable, domain.CodeDatabaseUnavailable)
+
+	databaseProxy.EndOutage()
+
+	RequireStatus(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusOK)
+}
