@@ -64,7 +64,9 @@ func validateResponse(request *http.Request, response Response) error {
 		return err
 	}
 	route, _, _ := router.FindRoute(request)
-	if route == nil || !strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") {
+	isPlainJSON := strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") &&
+		response.Header.Get("Content-Encoding") == ""
+	if route == nil || !isPlainJSON {
 		return nil
 	}
 	input := &openapi3filter.ResponseValidationInput{

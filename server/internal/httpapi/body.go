@@ -6,7 +6,6 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
-	"net/http"
 
 	"github.com/gin-gonic/gin"
 	casesensitivejson "sigs.k8s.io/json"
@@ -16,18 +15,12 @@ import (
 
 const maxBodySizeBytes = 2 << 20
 
-var (
-	gzipMagicNumber = []byte{0x1f, 0x8b}
-	errBodyTooLarge = domain.Errorf(domain.CodePayloadTooLarge, "body size exceeds limit %d bytes", maxBodySizeBytes)
-)
+var gzipMagicNumber = []byte{0x1f, 0x8b}
 
 // readBody returns the decompressed body. It detects gzip by content, because React
 // Native on Android removes Content-Encoding from a request with a binary body.
-func readBody(request *http.Request) ([]byte, error) {
-	if request.ContentLength > maxBodySizeBytes {
-		return nil, errBodyTooLarge
-	}
-	body, err := readWithinLimit(request.Body)
+func readBody(reader io.Reader) ([]byte, error) {
+	body, err := readWithinLimit(reader)
 	if err != nil || !bytes.HasPrefix(body, gzipMagicNumber) {
 		return body, err
 	}
@@ -44,7 +37,7 @@ func readWithinLimit(reader io.Reader) ([]byte, error) {
 		return nil, domain.Errorf(domain.CodeInvalidRequest, "body is incomplete or corrupt")
 	}
 	if len(body) > maxBodySizeBytes {
-		return nil, errBodyTooLarge
+		return nil, domain.Errorf(domain.CodePayloadTooLarge, "body size exceeds limit %d bytes", maxBodySizeBytes)
 	}
 	return body, nil
 }

@@ -40,7 +40,7 @@ func validateRequests(routes routeTable) gin.HandlerFunc {
 		var body []byte
 		if route.Operation.RequestBody != nil {
 			var err error
-			if body, err = readBody(c.Request); err != nil {
+			if body, err = readBody(c.Request.Body); err != nil {
 				abortWithError(c, err)
 				return
 			}
