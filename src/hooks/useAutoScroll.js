@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 const END_THRESHOLD = 48;
 
 /** Keeps a list at its end as it grows, until the user scrolls up. Spread `listProps` on the list. */
-export function useAutoScroll() {
+export function useAutoScroll(hasRows) {
   const listRef = useRef(null);
   const previousScrollRef = useRef({ offset: 0, contentHeight: 0 });
   const [isFollowing, setIsFollowing] = useState(true);
@@ -11,7 +11,7 @@ export function useAutoScroll() {
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
 
   const handleSizeChange = () => {
-    if (isFollowing) {
+    if (isFollowing && hasRows) {
       scrollToEnd();
     }
   };

@@ -67,5 +67,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: BAR_WIDTH,
     backgroundColor: colors.primary,
   },
-  pausedBar: { backgroundColor: colors.border },
+  pausedBar: { backgroundColor: colors.controlBorder },
 }));

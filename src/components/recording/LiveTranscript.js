@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import SpeechModelNotice from '@components/speechModels/SpeechModelNotice';
@@ -7,14 +7,12 @@ import SegmentRow from '@components/transcript/SegmentRow';
 import Chip from '@components/ui/Chip';
 import ErrorView from '@components/ui/ErrorView';
 import Text from '@components/ui/Text';
-import { listSegments } from '@database/segmentRepository';
 import { useAutoScroll } from '@hooks/useAutoScroll';
 import { useChangeSpeaker } from '@hooks/useChangeSpeaker';
-import { useDatabaseQuery } from '@hooks/useDatabaseQuery';
 import { useEncounterRecording } from '@hooks/useEncounterRecording';
+import { useLiveTranscript } from '@hooks/useLiveTranscript';
 import { useRuntime } from '@hooks/useRuntime';
 import { useSnackbar } from '@hooks/useSnackbar';
-import { useRecordingStore } from '@store/recordingStore';
 import { spacing } from '@theme';
 import { getLanguageName } from '@utils/languageTags';
 
@@ -25,27 +23,10 @@ export default function LiveTranscript({ encounter }) {
   const { recorder } = useRuntime();
   const showSnackbar = useSnackbar();
   const changeSpeaker = useChangeSpeaker();
-  const { isFollowing, resumeFollowing, listProps } = useAutoScroll();
   const { activeLanguage } = useEncounterRecording(encounter.id);
-  const {
-    data: segments,
-    error,
-    refetch,
-  } = useDatabaseQuery({
-    queryKey: ['liveSegments', encounter.id],
-    tables: ['segments'],
-    queryFn: database => listSegments(database, encounter.id),
-  });
-  const partialResults = useRecordingStore(state => state.partialResults);
-
-  const rows = useMemo(
-    () => [
-      ...(segments ?? []),
-      ...partialResults.filter(
-        ({ encounterId }) => encounterId === encounter.id,
-      ),
-    ],
-    [segments, partialResults, encounter.id],
+  const { rows, error, refetch } = useLiveTranscript(encounter.id);
+  const { isFollowing, resumeFollowing, listProps } = useAutoScroll(
+    rows.length > 0,
   );
 
   const switchLanguage = useCallback(
@@ -93,7 +74,9 @@ export default function LiveTranscript({ encounter }) {
         renderItem={renderRow}
         ListEmptyComponent={emptyView}
         ListFooterComponent={
-          <SpeechModelNotice languages={encounter.spokenLanguages} />
+          <SpeechModelNotice
+            languages={activeLanguage ? [activeLanguage] : []}
+          />
         }
         ListFooterComponentStyle={styles.footer}
       />

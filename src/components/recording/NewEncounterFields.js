@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import SettingField from '@components/profile/SettingField';
 import SpokenLanguagesField from '@components/profile/SpokenLanguagesField';
 import SpeechModelNotice from '@components/speechModels/SpeechModelNotice';
@@ -7,6 +8,7 @@ import Card from '@components/ui/Card';
 import Notice from '@components/ui/Notice';
 import TextField from '@components/ui/TextField';
 import { MAX_PATIENT_LABEL_LENGTH, MAX_REASON_LENGTH } from '@constants/limits';
+import { spacing } from '@theme';
 import { formatDate } from '@utils/formatDate';
 
 function getInputProps({ ref, value, onChange, onBlur }) {
@@ -39,7 +41,7 @@ export default function NewEncounterFields({ control, previousEncounter }) {
           })}
         />
       )}
-      <Card>
+      <Card style={styles.card}>
         <TextField
           {...getInputProps(patientLabel.field)}
           label={t('form.patientLabel')}
@@ -80,3 +82,7 @@ export default function NewEncounterFields({ control, previousEncounter }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xl },
+});

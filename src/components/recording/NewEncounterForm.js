@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -38,6 +38,7 @@ export default function NewEncounterForm({ previousEncounter }) {
   const { t } = useTranslation('recording');
   const navigation = useNavigation();
   const { services, recorder } = useRuntime();
+  const scrollViewRef = useRef(null);
   const showError = useErrorSnackbar();
   const user = useSessionStore(state => state.user);
   const activeEncounterId = useRecordingStore(state => state.encounterId);
@@ -65,11 +66,21 @@ export default function NewEncounterForm({ previousEncounter }) {
   const isStarting = start.isPending || Boolean(startedEncounterId);
   const otherEncounterId = isStarting ? null : activeEncounterId;
   const isDenied = permission === 'denied';
+  const isBlocked =
+    isDenied || storage === 'insufficient' || Boolean(otherEncounterId);
   const { patientLabel, reason } = formState.dirtyFields;
 
   useDiscardConfirmation(
     Boolean(patientLabel || reason) && !startedEncounterId,
   );
+
+  // The explanation for a disabled Start is at the top of the form.
+  useEffect(() => {
+    if (isBlocked) {
+      Keyboard.dismiss();
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    }
+  }, [isBlocked]);
 
   // In an effect, so that the discard confirmation is off before the screen closes.
   useEffect(() => {
@@ -82,6 +93,7 @@ export default function NewEncounterForm({ previousEncounter }) {
     <Screen
       title={t('form.title')}
       width="form"
+      scrollViewRef={scrollViewRef}
       onBack={navigation.goBack}
       footer={
         <>
@@ -99,11 +111,7 @@ export default function NewEncounterForm({ previousEncounter }) {
             icon="microphone"
             label={t('start')}
             isLoading={isStarting}
-            disabled={
-              isDenied ||
-              storage === 'insufficient' ||
-              Boolean(otherEncounterId)
-            }
+            disabled={isBlocked}
             onPress={handleSubmit(values => start.mutate(values))}
           />
         </>
