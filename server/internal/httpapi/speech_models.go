@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"io"
 	"net/http"
 	"strconv"
@@ -37,11 +38,7 @@ func NewSpeechModelHandler(catalog SpeechModelCatalog) *SpeechModelHandler {
 // ListSpeechModels handles GET /speech-models.
 func (h *SpeechModelHandler) ListSpeechModels(c *gin.Context) {
 	models, err := h.catalog.ListModels(c.Request.Context())
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	c.JSON(http.StatusOK, openapi.SpeechModelManifest{Models: mapSlice(models, toAPISpeechModel)})
+	replyWithJSON(c, openapi.SpeechModelManifest{Models: mapSlice(models, toAPISpeechModel)}, err)
 }
 
 // DownloadSpeechModelFile handles GET /speech-models/:id/files/:name.
@@ -68,7 +65,21 @@ func (h *SpeechModelHandler) DownloadSpeechModelFile(c *gin.Context, id, name st
 
 	c.Header("Content-Type", "application/octet-stream")
 	c.Header("ETag", strconv.Quote(file.SHA256))
-	http.ServeContent(c.Writer, c.Request, file.Name, time.Time{}, content)
+	http.ServeContent(c.Writer, c.Request, file.Name, time.Time{}, errorLoggingReader{content, c})
+}
+
+// errorLoggingReader adds a store's read error to the request's log, because http.ServeContent discards it.
+type errorLoggingReader struct {
+	io.ReadSeeker
+	ginContext *gin.Context
+}
+
+func (r errorLoggingReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.ReadSeeker.Read(buffer)
+	if err != nil && !errors.Is(err, io.EOF) {
+		_ = r.ginContext.Error(err)
+	}
+	return byteCount, err
 }
 
 func toAPISpeechModel(model speechmodel.Model) openapi.SpeechModel {

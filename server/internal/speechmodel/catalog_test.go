@@ -36,10 +36,10 @@ func TestOpenFileReadsFromAnyOffset(t *testing.T) {
 	runOnEachStore(t, func(t *testing.T, catalog *Catalog) {
 		importRelease(t, catalog, buildRelease(t, "english", "en"))
 
-		assert.Equal(t, "encoder_model.onnx", readEncoder(t, catalog, "english", 0, io.SeekStart))
-		assert.Equal(t, "model.onnx", readEncoder(t, catalog, "english", 8, io.SeekStart))
-		assert.Equal(t, "onnx", readEncoder(t, catalog, "english", -4, io.SeekEnd))
-		assert.Empty(t, readEncoder(t, catalog, "english", 0, io.SeekEnd))
+		assert.Equal(t, "encoder_model.onnx", readEnglishEncoder(t, catalog, 0, io.SeekStart))
+		assert.Equal(t, "model.onnx", readEnglishEncoder(t, catalog, 8, io.SeekStart))
+		assert.Equal(t, "onnx", readEnglishEncoder(t, catalog, -4, io.SeekEnd))
+		assert.Empty(t, readEnglishEncoder(t, catalog, 0, io.SeekEnd))
 	})
 }
 

@@ -32,7 +32,7 @@ func TestImportReplacesTheModelWithTheSameID(t *testing.T) {
 
 		importRelease(t, catalog, release)
 
-		assert.Equal(t, "new weights", readEncoder(t, catalog, "english", 0, io.SeekStart))
+		assert.Equal(t, "new weights", readEnglishEncoder(t, catalog, 0, io.SeekStart))
 	})
 }
 
@@ -58,7 +58,7 @@ func TestUnfinishedImportKeepsThePreviousFiles(t *testing.T) {
 		_, err := catalog.Import(t.Context(), release)
 
 		require.Error(t, err)
-		assert.Equal(t, encoderFileName, readEncoder(t, catalog, "english", 0, io.SeekStart))
+		assert.Equal(t, encoderFileName, readEnglishEncoder(t, catalog, 0, io.SeekStart))
 	})
 }
 

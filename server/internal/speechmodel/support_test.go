@@ -86,9 +86,9 @@ func listModels(t *testing.T, catalog *Catalog) []Model {
 	return models
 }
 
-func readEncoder(t *testing.T, catalog *Catalog, modelID string, offset int64, whence int) string {
+func readEnglishEncoder(t *testing.T, catalog *Catalog, offset int64, whence int) string {
 	t.Helper()
-	_, content, err := catalog.OpenFile(t.Context(), modelID, encoderFileName)
+	_, content, err := catalog.OpenFile(t.Context(), "english", encoderFileName)
 	require.NoError(t, err)
 	defer content.Close()
 	_, err = content.Seek(offset, whence)
