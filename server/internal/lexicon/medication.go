@@ -8,8 +8,9 @@ import (
 const (
 	// Shorter spelling keys equal those of ordinary words: "senna" and "seno".
 	minSpellingKeyLength = 6
-	// From this length, the consonants alone identify a generic name.
+	// From this length, a generic name with one wrong vowel is still unambiguous.
 	minVowelMaskLength = 8
+	maxNameLength      = 30
 	// A generic name has at least this many letters besides its stem: "April" is no "-pril".
 	minStemRemainderLength = 3
 )
@@ -24,8 +25,7 @@ var (
 
 	medications = buildMedicationIndex()
 
-	spellingReplacer = strings.NewReplacer("ph", "f", "qu", "c", "h", "", "k", "c", "y", "i", "z", "s")
-	vowelMasker      = strings.NewReplacer("a", "_", "e", "_", "i", "_", "o", "_", "u", "_")
+	spellingReplacer = strings.NewReplacer("ph", "f", "qu", "c", "h", "", "k", "c", "y", "i")
 )
 
 // Medication identifies a drug, whichever of its names was used.
@@ -60,7 +60,9 @@ func (index *medicationIndex) addList(content string, isSupplement bool) {
 		for _, name := range append(entry.Phrases, entry.Key) {
 			*index.byPhrase.Insert(SplitWords(name)) = medication
 		}
-		index.bySpellingKey[maskVowels(buildSpellingKey(entry.Key))] = &medication
+		for _, variant := range listKeyVariants(buildSpellingKey(entry.Key)) {
+			index.bySpellingKey[variant] = &medication
+		}
 	}
 }
 
@@ -87,8 +89,10 @@ func matchSpellingKey(key string) (medication *Medication, wordCount int) {
 	if len(key) < minSpellingKeyLength {
 		return nil, 0
 	}
-	if medication = medications.bySpellingKey[maskVowels(key)]; medication != nil {
-		return medication, 1
+	for _, variant := range listKeyVariants(key) {
+		if medication = medications.bySpellingKey[variant]; medication != nil {
+			return medication, 1
+		}
 	}
 	for _, stem := range medications.stems {
 		if len(key) >= len(stem)+minStemRemainderLength && strings.HasSuffix(key, stem) {
@@ -110,10 +114,17 @@ func buildSpellingKey(word string) string {
 	return strings.TrimRight(string(key), "aeo")
 }
 
-// maskVowels makes a recognizer's "metforman" equal to "metformin".
-func maskVowels(key string) string {
-	if len(key) < minVowelMaskLength {
-		return key
+// listKeyVariants returns key, and key with each vowel masked in turn, so that a
+// recognizer's "metforman" shares a variant with "metformin".
+func listKeyVariants(key string) []string {
+	variants := []string{key}
+	if len(key) < minVowelMaskLength || len(key) > maxNameLength {
+		return variants
 	}
-	return vowelMasker.Replace(key)
+	for index, letter := range key {
+		if strings.ContainsRune("aeiou", letter) {
+			variants = append(variants, key[:index]+"_"+key[index+1:])
+		}
+	}
+	return variants
 }

@@ -12,7 +12,7 @@ var fractionReplacer = strings.NewReplacer("½", " 1/2", "¼", " 1/4", "¾", " 3
 // single symbols. "B12" gives "b" and "12"; "b.i.d." gives "bid" and ".".
 func SplitWords(text string) []string {
 	characters := []rune(FoldText(fractionReplacer.Replace(text)))
-	var words []string
+	words := make([]string, 0, len(characters)/3)
 	for start := 0; start < len(characters); {
 		end := start + 1
 		switch {
@@ -68,17 +68,20 @@ func findNumeralEnd(characters []rune, start int) int {
 // findWordEnd also ends a word where Latin letters meet another script, because
 // Chinese and Korean put no space around a medication name.
 func findWordEnd(characters []rune, start int) int {
-	isLatin := unicode.Is(unicode.Latin, characters[start])
 	isLetter := func(index int) bool {
 		character := getCharacter(characters, index)
-		return unicode.IsLetter(character) && unicode.Is(unicode.Latin, character) == isLatin
+		return unicode.IsLetter(character) && isLatinLetter(character) == isLatinLetter(characters[start])
 	}
 	for end := start + 1; ; end++ {
 		character := getCharacter(characters, end)
 		isContraction := character == '\'' && isLetter(end+1)
-		isBetweenInitials := character == '.' && !isLetter(end-2) && isLetter(end+1) && getCharacter(characters, end+2) != '\'' && !isLetter(end+2)
+		isBetweenInitials := character == '.' && !isLetter(end-2) && isLetter(end+1) && !isLetter(end+2)
 		if !isLetter(end) && !isContraction && !isBetweenInitials {
 			return end
 		}
 	}
+}
+
+func isLatinLetter(letter rune) bool {
+	return letter <= unicode.MaxASCII || unicode.Is(unicode.Latin, letter)
 }

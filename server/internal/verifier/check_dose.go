@@ -6,7 +6,7 @@ import "slices"
 func checkDoses(statement, evidence passage) string {
 	for _, stated := range filterSlice(statement.listQuantities(), (*quantity).isDose) {
 		candidates := filterSlice(evidence.listQuantities(), stated.canShareMedication)
-		if isQuantitySupported(stated, candidates) {
+		if isQuantitySupported(stated, statement, candidates) {
 			continue
 		}
 		if slices.ContainsFunc(filterSlice(candidates, (*quantity).isDose), stated.hasSameNumber) {

@@ -7,12 +7,17 @@ import (
 
 // checkMedications requires evidence to name each medication of statement, by any of its names.
 func checkMedications(statement, evidence passage) string {
-	for _, stated := range filterSlice(statement, (*token).isMedication) {
-		if !namesMedication(evidence, stated.medication.Name) {
+	for index, stated := range statement {
+		if stated.isMedication() && !isLabValueAt(statement, index) && !namesMedication(evidence, stated.medication.Name) {
 			return ReasonMedication
 		}
 	}
 	return ""
+}
+
+// isLabValueAt matches "potassium 4.1", which a clinician types as "K 4.1".
+func isLabValueAt(tokens passage, index int) bool {
+	return tokens[index].medication.IsSupplement && tokens.getToken(tokens.skipRoles(index+1, roleFunction)).hasDimension(dimensionNone)
 }
 
 func namesMedication(tokens passage, name string) bool {

@@ -5,35 +5,59 @@ import "slices"
 // contextRadius is the number of tokens on each side that tell "chest pain" from "knee pain".
 const contextRadius = 2
 
-// checkNegation rejects a statement in which one phrase has more words that
-// evidence contradicts than words that it confirms.
+// checkNegation rejects a statement that affirms what evidence negates, or the reverse.
 func checkNegation(statement, evidence passage) string {
-	agreement := 0
+	phraseStart := 0
 	for index, stated := range statement {
-		if stated.isContentWord() && stated.polarity != polarityUncertain {
-			agreement += scoreAgreement(stated, findClosestMentions(statement, index, evidence))
-		}
 		next := statement.getToken(index + 1)
-		if next.hasRole(roleSentenceEnd|roleComma|roleAnd|roleOr|roleContrast|rolePreposition) || next.polarity != stated.polarity {
-			if agreement < 0 {
-				return ReasonNegation
-			}
-			agreement = 0
+		if next.polarity == stated.polarity && !next.hasRole(roleSentenceEnd|roleComma|roleAnd|roleOr|roleContrast|rolePreposition) {
+			continue
 		}
+		// "Sleeping poorly" agrees with "not sleeping".
+		isHedged := stated.hasRole(roleHedge) && !stated.isContentWord()
+		if !isHedged && isPhraseContradicted(statement, phraseStart, index+1, evidence) {
+			return ReasonNegation
+		}
+		phraseStart = index + 1
 	}
 	return ""
 }
 
-// scoreAgreement returns 1 if a mention confirms stated, -1 if all contradict it, and otherwise 0.
-func scoreAgreement(stated *token, mentions passage) int {
-	certainMentions := filterSlice(mentions, func(t *token) bool { return t.polarity != polarityUncertain })
-	switch {
-	case slices.ContainsFunc(certainMentions, func(t *token) bool { return t.polarity.isNegative() == stated.polarity.isNegative() }):
-		return 1
-	case len(mentions) > 0 && len(certainMentions) == len(mentions):
-		return -1
+// isPhraseContradicted lets the words of statement[start:end] vote, because one shared word
+// says little. A contradicted medication or finding decides alone.
+func isPhraseContradicted(statement passage, start, end int, evidence passage) bool {
+	voteCount := 0
+	for index := start; index < end; index++ {
+		stated := statement[index]
+		if !stated.isContentWord() || !stated.polarity.isCertain() {
+			continue
+		}
+		mentions := skipAnsweredQuestions(findClosestMentions(statement, index, evidence))
+		certainMentions := filterSlice(mentions, func(t *token) bool { return t.polarity.isCertain() })
+		isConfirmed := slices.ContainsFunc(certainMentions, func(t *token) bool {
+			return t.polarity.isNegative() == stated.polarity.isNegative()
+		})
+		// "Do not get the wound wet" agrees with "keep the wound dry": it negates a word that was not spoken.
+		isNewNegatedWord := len(mentions) == 0 && stated.polarity.isNegative()
+		switch {
+		case isConfirmed || isNewNegatedWord:
+			voteCount--
+		case len(mentions) == 0 || len(certainMentions) < len(mentions):
+		case stated.isMedication() || stated.isFinding:
+			return true
+		default:
+			voteCount++
+		}
 	}
-	return 0
+	return voteCount > 0
+}
+
+// skipAnsweredQuestions drops a question that a later mention answers: "Any headaches?" "I get mild headaches."
+func skipAnsweredQuestions(mentions passage) passage {
+	for len(mentions) > 1 && mentions[0].polarity == polarityAsked {
+		mentions = mentions[1:]
+	}
+	return mentions
 }
 
 // findClosestMentions returns the mentions of statement[index] in evidence that share the most neighboring words with it.

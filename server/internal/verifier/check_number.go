@@ -10,7 +10,7 @@ func checkNumbers(statement, evidence passage) string {
 		case stated.isDose() || stated.isSchedule():
 		case !isRatioSupported(stated, spoken):
 			return ReasonNumber
-		case isQuantitySupported(stated, spoken):
+		case isQuantitySupported(stated, statement, spoken):
 		case slices.ContainsFunc(filterSlice(spoken, (*quantity).hasUnit), stated.hasSameNumber):
 			return ReasonUnit
 		default:
@@ -20,21 +20,37 @@ func checkNumbers(statement, evidence passage) string {
 	return ""
 }
 
-func isQuantitySupported(stated *quantity, spoken []*quantity) bool {
-	if stated.isImplied || slices.ContainsFunc(spoken, stated.hasSameAmount) {
+func isQuantitySupported(stated *quantity, statement passage, spoken []*quantity) bool {
+	switch {
+	case stated.isImplied || slices.ContainsFunc(spoken, stated.hasSameAmount):
 		return true
-	}
-	if !stated.hasUnit() {
-		return stated.isIndefinite || slices.ContainsFunc(spoken, stated.hasSameNumber)
-	}
-	// "Take a pill" needs no support, but "take two pills" contradicts it.
-	if stated.isIndefinite {
+	case !stated.hasUnit():
+		return stated.isIndefinite || isBareNumberSupported(stated, spoken)
+	case stated.isIndefinite:
+		// "Take a pill" needs no support, but "take two pills" contradicts it.
 		return !slices.ContainsFunc(spoken, func(q *quantity) bool { return q.dimension == stated.dimension && !q.isImplied })
 	}
-	// Speakers omit units, so a bare number counts unless another number was spoken with this unit.
-	isUnitSpoken := slices.ContainsFunc(spoken, func(q *quantity) bool { return q.unit == stated.unit })
+	return isSpokenWithoutUnit(stated, statement, spoken)
+}
+
+// isBareNumberSupported compares "stage 3" with the spoken stages if there are any, and otherwise with every number.
+func isBareNumberSupported(stated *quantity, spoken []*quantity) bool {
+	candidates := filterSlice(spoken, func(q *quantity) bool { return q.subject == stated.subject })
+	if stated.subject == "" || len(candidates) == 0 {
+		candidates = spoken
+	}
+	return slices.ContainsFunc(candidates, stated.hasSameNumber)
+}
+
+// isSpokenWithoutUnit accepts "metformin 500" for 500 mg, because speakers omit units.
+// Any other bare number counts only if statement leaves out no number spoken with this unit.
+func isSpokenWithoutUnit(stated *quantity, statement passage, spoken []*quantity) bool {
+	hasAlternative := slices.ContainsFunc(spoken, func(q *quantity) bool {
+		return q.unit == stated.unit && !q.isImplied && !q.isIndefinite && !slices.ContainsFunc(statement.listQuantities(), q.hasSameAmount)
+	})
 	return slices.ContainsFunc(spoken, func(q *quantity) bool {
-		return !q.hasUnit() && !q.isImplied && q.hasSameNumber(stated) && (!isUnitSpoken || (q.isDose() && stated.isDose()))
+		isPronoun := q.isIndefinite && stated.dimension != dimensionDoseForm
+		return !q.hasUnit() && !q.isImplied && !isPronoun && q.hasSameNumber(stated) && (!hasAlternative || (q.isDose() && stated.isDose()))
 	})
 }
 

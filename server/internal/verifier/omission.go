@@ -41,12 +41,12 @@ func (v *Verifier) FindOmittedMedications(statements []domain.Statement) []domai
 }
 
 func (v *Verifier) isReportableMention(mention *token) bool {
-	if !mention.isMedication() || mention.polarity == polarityNegated || mention.replacement != nil {
+	if !mention.isMedication() || mention.polarity == polarityDenied || mention.replacement != nil {
 		return false
 	}
 	// "Your potassium is 4.1" is a lab value.
-	strengths := v.latestOrders.values[orderKey{mention.medication.Name, dimensionNone}]
-	frequencies := v.latestOrders.values[orderKey{mention.medication.Name, dimensionFrequency}]
+	strengths := v.orders.latestValues[orderKey{mention.medication.Name, dimensionNone}]
+	frequencies := v.orders.latestValues[orderKey{mention.medication.Name, dimensionFrequency}]
 	return !mention.medication.IsSupplement || slices.ContainsFunc(strengths, (*quantity).hasUnit) || len(frequencies) > 0
 }
 

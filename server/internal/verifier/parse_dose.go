@@ -7,40 +7,7 @@ const (
 	maxDoseDistance = 25
 	// maxScheduleContentWords allows "ibuprofen with food for knee pain twice a day".
 	maxScheduleContentWords = 4
-	// maxCueDistance reaches the dose in "used to take lisinopril 10 mg".
-	maxCueDistance = 4
 )
-
-// markDoseChanges marks the quantities that are a former value, a new value or an upper limit.
-func markDoseChanges(tokens passage) {
-	for index, token := range tokens {
-		if !token.isQuantity() {
-			continue
-		}
-		cues := listCueTokens(tokens, index)
-		isRangeEnd := isRangeAt(tokens, index-2) && !tokens[index-2].quantity.isFormer
-		token.quantity.isTarget = tokens.getToken(index-1).hasRole(roleTarget) && !isRangeEnd
-		token.quantity.isFormer = cues.containsRole(roleFormer) && !cues.containsRole(roleTarget)
-		token.quantity.isLimit = cues.containsRole(roleLimit)
-		// The schedule in "from 10 mg daily" or "at most 3 g a day" shares the cue of its dose.
-		if previous := tokens.getToken(index - 1); token.quantity.isSchedule() && previous.isQuantity() {
-			token.quantity.isFormer, token.quantity.isLimit = previous.quantity.isFormer, previous.quantity.isLimit
-		}
-	}
-}
-
-// listCueTokens returns the tokens that lead up to the quantity at index.
-func listCueTokens(tokens passage, index int) passage {
-	start := index
-	for start > index-maxCueDistance {
-		previous := tokens.getToken(start - 1)
-		if previous.isQuantity() || previous.hasRole(roleSentenceEnd|roleComma) || (previous.isContentWord() && !previous.isMedication()) {
-			break
-		}
-		start--
-	}
-	return tokens[start:index]
-}
 
 // bindMedications gives each dose and schedule the medication that it belongs to.
 func bindMedications(tokens passage) {
@@ -61,10 +28,15 @@ func bindMedications(tokens passage) {
 		if !token.isQuantity() || token.quantity.isImplied {
 			continue
 		}
+		if !token.hasVocabulary {
+			bindToOnlyMedication(tokens, index)
+			continue
+		}
 		isDoseExpected := medicationName != "" && medicationName != dosedName && !tokens[anchorIndex:index].containsRole(roleSentenceEnd|roleAnd)
 		if name := findFollowingMedication(tokens, index, isDoseExpected); name != "" {
 			token.quantity.medicationName = name
 		} else if medicationName != "" && belongsToAnchor(tokens, anchorIndex, index) {
+			token.quantity.isLooselyBound = !token.quantity.isTarget && hasLaterSubject(tokens.getRange(anchorIndex+1, index+2))
 			token.quantity.medicationName, anchorIndex = medicationName, index
 		}
 		if token.quantity.isDose() {
@@ -75,8 +47,8 @@ func bindMedications(tokens passage) {
 
 // isReplacedMedication matches the second name in "losartan instead of lisinopril, 50 mg".
 func isReplacedMedication(tokens passage, index int) bool {
-	return listCueTokens(tokens, index).containsRole(roleFormer) && !listCueTokens(tokens, index).containsRole(roleTarget) &&
-		!tokens.getToken(index+1).isQuantity() && slices.ContainsFunc(tokens.getRange(index-maxCueDistance, index), (*token).isMedication)
+	return hasFormerCue(listCueTokens(tokens, index)) && !tokens.getToken(index+1).isQuantity() &&
+		slices.ContainsFunc(tokens.getRange(index-maxCueDistance, index), (*token).isMedication)
 }
 
 // findFollowingMedication returns the medication of "400 to 600 mg of ibuprofen" or "10 mg lisinopril".
@@ -108,12 +80,24 @@ func belongsToAnchor(tokens passage, anchorIndex, index int) bool {
 	case quantity.isDose():
 		return true
 	case quantity.isSchedule():
-		// In "ibuprofen, and ice it twice a day", the schedule is that of another action.
-		laterClauses := gap[len(gap.cutAtRole(roleSentenceEnd|roleComma|roleAnd|roleClauseStart)):]
-		return quantity.isTarget || (contentWordCount <= maxScheduleContentWords && !slices.ContainsFunc(laterClauses, (*token).isContentWord))
+		return quantity.isTarget || (contentWordCount <= maxScheduleContentWords && !hasLaterSubject(gap))
 	case quantity.hasUnit() || quantity.isIndefinite || gap.containsRole(roleLabel):
 		return false
 	}
 	// A number without a unit is a dose in "raise the lisinopril to twenty", but not in "lisinopril, and two other things".
 	return len(gap) == 0 || (contentWordCount == 0 && (quantity.isTarget || !tokens.getToken(index+1).isContentWord()))
+}
+
+// hasLaterSubject reports whether gap moves on to something else, as in "ibuprofen, and ice it twice a day".
+func hasLaterSubject(gap passage) bool {
+	firstClause := gap.cutAtRole(roleSentenceEnd | roleComma | roleAnd | roleClauseStart)
+	return slices.ContainsFunc(gap[len(firstClause):], (*token).isContentWord)
+}
+
+// bindToOnlyMedication binds a dose in a language whose word order is unknown, if its sentence names one medication.
+func bindToOnlyMedication(tokens passage, index int) {
+	medications := filterSlice(tokens.getSentence(index, maxDoseDistance), (*token).isMedication)
+	if len(medications) == 1 && (tokens[index].quantity.isDose() || tokens.getToken(index-1).isMedication()) {
+		tokens[index].quantity.medicationName = medications[0].medication.Name
+	}
 }

@@ -1,5 +1,7 @@
 package verifier
 
+import "slices"
+
 // scheduleListLength bounds the tokens of a list such as "morning, noon and at night".
 const scheduleListLength = 8
 
@@ -10,17 +12,23 @@ func mergeFrequencies(tokens passage) passage {
 	for index, current := range tokens {
 		markPeriod(tokens, index)
 		last := len(merged) - 1
-		if !current.hasDimension(dimensionFrequency) || !merged.getToken(last).hasDimension(dimensionRepetition) {
+		if !current.hasDimension(dimensionFrequency) || !isRepetitionCount(merged.getToken(last), current.quantity) {
 			merged = append(merged, current)
 			continue
 		}
 		periodSec := 1 / (current.quantity.number * current.quantity.scale)
-		if isRangeAt(merged, last-2) && merged[last-2].hasDimension(dimensionRepetition) {
+		if isRangeAt(merged, last-2) && isRepetitionCount(merged[last-2], current.quantity) {
 			merged[last-2].quantity = newFrequency(merged[last-2].quantity.number, periodSec)
 		}
 		merged[last].quantity = newFrequency(merged[last].quantity.number, periodSec)
 	}
 	return merged
+}
+
+// isRepetitionCount matches the "three times" of any period, and the "five days" of "five days a week".
+func isRepetitionCount(count *token, period *quantity) bool {
+	isWeekly := period.hasSameAmount(newFrequency(1, unitsByName["week"].scale))
+	return count.hasDimension(dimensionRepetition) || (isWeekly && count.isQuantity() && count.quantity.unit == unitsByName["day"])
 }
 
 // markPeriod makes a frequency of the period that starts at index, if there is one.
@@ -36,9 +44,11 @@ func markPeriod(tokens passage, index int) {
 			current.quantity = newFrequency(1, next.unit.scale)
 		}
 	case current.hasRole(roleEvery) && next.hasDimension(dimensionDuration): // "every 6 to 8 hours"
-		if isRangeAt(tokens, index+1) && tokens[index+3].hasDimension(dimensionDuration) {
+		if isRangeAt(tokens, index+1) && tokens[index+3].quantity.unit == next.quantity.unit {
 			convertToInterval(tokens[index+3].quantity)
 		}
+		convertToInterval(next.quantity)
+	case isDailyTotalAt(tokens, index): // "3 g in 24 hours"
 		convertToInterval(next.quantity)
 	case current.hasRole(roleEvery) && isTimeOfDayToken(next): // "every morning and night"
 		current.quantity = newFrequency(consumeScheduleList(tokens, index+1, isTimeOfDayToken), unitsByName["day"].scale)
@@ -49,6 +59,13 @@ func markPeriod(tokens passage, index int) {
 
 func isTimeOfDayToken(t *token) bool { return t.hasDimension(dimensionTimeOfDay) }
 func isWeekdayToken(t *token) bool   { return t.hasRole(roleWeekday) }
+
+func isDailyTotalAt(tokens passage, index int) bool {
+	period := tokens.getToken(index + 1)
+	return tokens[index].hasRole(roleWithin) &&
+		period.isQuantity() && period.quantity.hasSameAmount(&quantity{number: 1, unit: unitsByName["day"]}) &&
+		slices.ContainsFunc(tokens.getRange(index-maxCueDistance, index).listQuantities(), (*quantity).isDose)
+}
 
 // isDuration tells "in a week" and "a week ago" from "twice a week", by the tokens around "a week".
 func isDuration(previous, next *token) bool {

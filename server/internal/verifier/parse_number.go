@@ -18,12 +18,22 @@ func mergeNumbers(tokens passage) passage {
 		merged = append(merged, first)
 		start = max(end, start+1)
 	}
-	for index, token := range merged {
-		if denominator := merged.getToken(index + 2); token.isQuantity() && denominator.isQuantity() && merged[index+1].hasRole(roleRatio) {
-			token.quantity.denominator = denominator.quantity.number
+	linkRatios(merged)
+	return merged
+}
+
+func linkRatios(tokens passage) {
+	for index, numerator := range tokens {
+		denominator := tokens.getToken(index + 2)
+		if !numerator.isQuantity() || !denominator.isQuantity() || !tokens[index+1].hasRole(roleRatio) {
+			continue
+		}
+		numerator.quantity.denominator = denominator.quantity.number
+		// The scale of a score such as "7/10" often goes unsaid.
+		if denominator.quantity.number == 10 && !isUnitAt(tokens, index+3) {
+			denominator.quantity.isImplied = true
 		}
 	}
-	return merged
 }
 
 func readNumber(tokens passage, start int) (value float64, end int) {
@@ -37,6 +47,9 @@ func readNumber(tokens passage, start int) (value float64, end int) {
 			return 0, start
 		}
 		return readDecimals(tokens, start)
+	}
+	if minutes := tokens.getToken(end + 1); tokens.getToken(end).text == ":" && minutes.isNumeral && len(minutes.text) == 2 && !isUnitAt(tokens, end+2) {
+		return joinClockTime(value, minutes.cardinal), end + 2
 	}
 	if isImpliedHundreds(tokens, start, value) {
 		if remainder, remainderEnd := readHundredsRemainder(tokens, end); remainderEnd > end {
@@ -53,6 +66,14 @@ func readNumber(tokens passage, start int) (value float64, end int) {
 	return value, end
 }
 
+// joinClockTime returns a time as it is spoken: 8:30 is "eight thirty", and 9:00 is "nine".
+func joinClockTime(hour, minutes float64) float64 {
+	if minutes == 0 {
+		return hour
+	}
+	return hour*100 + minutes
+}
+
 // readCardinal reads "250", "two hundred and fifty" or "doscientos cincuenta".
 func readCardinal(tokens passage, start int) (value float64, end int) {
 	var thousands, group float64
@@ -64,7 +85,8 @@ func readCardinal(tokens passage, start int) (value float64, end int) {
 		}
 		next := tokens.getToken(index)
 		switch {
-		case !next.isCardinal || (next.isNumeral && end > start):
+		// The "three" of "five hundred three times a day" starts another number.
+		case !next.isCardinal || (end > start && (next.isNumeral || tokens.getToken(index+1).unit.dimension == dimensionRepetition)):
 			return thousands + group, end
 		case next.isNumeral:
 			group, addendLimit = next.cardinal, 0

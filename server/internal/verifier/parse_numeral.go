@@ -9,6 +9,8 @@ import (
 var (
 	commaGroupedPattern  = regexp.MustCompile(`^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$`)
 	periodGroupedPattern = regexp.MustCompile(`^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$`)
+	// Outside English either separator has either use. Thousands in a dose are round, so 3.125 has decimals and 1.500 has not.
+	threeDecimalsPattern = regexp.MustCompile(`^\d+[.,]\d\d[1-9]$`)
 )
 
 // parseNumeral returns the value of a word of digits and separators, or nil for
@@ -17,9 +19,11 @@ func parseNumeral(word string, isEnglish bool) []float64 {
 	if lastByte := word[len(word)-1]; lastByte < '0' || lastByte > '9' {
 		return nil
 	}
-	if commaGroupedPattern.MatchString(word) {
+	switch {
+	case !isEnglish && threeDecimalsPattern.MatchString(word):
+	case commaGroupedPattern.MatchString(word):
 		word = strings.ReplaceAll(word, ",", "")
-	} else if !isEnglish && periodGroupedPattern.MatchString(word) {
+	case !isEnglish && periodGroupedPattern.MatchString(word):
 		word = strings.ReplaceAll(word, ".", "")
 	}
 	word = strings.ReplaceAll(word, ",", ".")

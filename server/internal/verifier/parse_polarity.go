@@ -7,6 +7,10 @@ type polarity int
 const (
 	polarityAffirmed polarity = iota
 	polarityUncertain
+	// polarityAsked is that of a question without a plain yes or no.
+	polarityAsked
+	// polarityDenied is that of a question answered with no.
+	polarityDenied
 	polarityNegated
 	// polarityStopped is the negation of an order: "stop the lisinopril".
 	polarityStopped
@@ -21,7 +25,11 @@ const (
 )
 
 func (p polarity) isNegative() bool {
-	return p == polarityNegated || p == polarityStopped
+	return p == polarityDenied || p == polarityNegated || p == polarityStopped
+}
+
+func (p polarity) isCertain() bool {
+	return p == polarityAffirmed || p.isNegative()
 }
 
 // scope is the run of tokens that one cue governs.
@@ -49,7 +57,14 @@ func markPolarity(tokens passage) {
 		if current.polarity == polarityAffirmed && isQuestionStart(tokens, index) {
 			current = scope{polarity: findAnswerPolarity(tokens, index), cueIndex: index}
 		}
-		token.polarity = current.getPolarity()
+		// Without its accent, "sí" equals "si". Only "yes" takes a comma.
+		if token.hasRole(roleYes) && tokens.getToken(index+1).hasRole(roleComma) {
+			token.roles &^= roleCondition
+		}
+		if token.hasRole(roleReversal) {
+			markUncertain(tokens.getSentence(index, maxAntecedentDistance))
+		}
+		token.polarity = current.getPolarity(token)
 		current = current.advance(tokens, index)
 	}
 }
@@ -58,13 +73,18 @@ func (s scope) isEndedBy(tokens passage, index int) bool {
 	token := tokens[index]
 	// The "no" of "No, I have a cough" answers a question and governs nothing.
 	isAfterAnswer := index == s.cueIndex+1 && tokens[s.cueIndex].hasRole(roleNo)
+	isAfterTrailingCue := index == s.cueIndex+1 && tokens[s.cueIndex].hasRole(roleTrailing)
 	return token.hasRole(roleSentenceEnd|roleContrast|roleCorrection) ||
 		(isAfterAnswer && token.hasRole(roleComma|roleClauseStart)) ||
+		(isAfterTrailingCue && token.hasRole(rolePreposition|roleComma|roleAnd)) ||
 		(s.contentWordCount > 0 && token.hasRole(roleClauseStart|roleAffirmation)) ||
 		s.itemWordCount >= maxScopeContentWords
 }
 
-func (s scope) getPolarity() polarity {
+func (s scope) getPolarity(token *token) polarity {
+	if token.isFinding && token.hasRole(roleNegation) && s.polarity == polarityAffirmed {
+		return polarityNegated
+	}
 	if s.polarity.isNegative() && (s.isInModifier || s.itemWordCount > maxCertainContentWords) {
 		return polarityUncertain
 	}
@@ -77,11 +97,11 @@ func (s scope) advance(tokens passage, index int) scope {
 	// "Don't stop the aspirin" is a double negation, and "if it doesn't help" is a condition.
 	isCuePending := s.polarity != polarityAffirmed && s.contentWordCount == 0
 	switch {
-	case token.hasRole(roleUncertain | roleLimit):
+	case token.hasRole(roleCondition | roleUncertain | roleHedge | roleLimit):
 		return scope{polarity: polarityUncertain, cueIndex: index}
-	case token.hasRole(roleNegation|roleStop) && s.polarity == polarityUncertain && tokens[s.cueIndex].hasRole(roleUncertain):
+	case token.hasRole(roleNegation|roleStop) && s.polarity == polarityUncertain && tokens[s.cueIndex].hasRole(roleCondition):
 		return s
-	case token.hasRole(roleStop) && isCuePending && s.polarity == polarityNegated:
+	case token.hasRole(roleStop) && isCuePending && (s.polarity == polarityNegated || s.polarity == polarityDenied):
 		return scope{cueIndex: index}
 	case token.hasRole(roleStop):
 		return scope{polarity: polarityStopped, cueIndex: index}
@@ -114,10 +134,17 @@ func (s scope) markAntecedent(tokens passage) {
 	isSameClause := true
 	for _, token := range slices.Backward(tokens.getRange(s.cueIndex-maxAntecedentDistance, s.cueIndex)) {
 		isSameClause = isSameClause && !token.hasRole(roleSentenceEnd|roleComma|roleAnd|roleContrast|roleClauseStart)
-		if isSameClause && cue.hasRole(roleTrailing) {
+		// "Strep negative" negates the finding, but "CT negative" does not negate the test.
+		if isSameClause && cue.hasRole(roleTrailing) && (token.isFinding || token.isMedication() || token.isQuantity()) {
 			token.polarity = s.polarity
 		} else if token.polarity == polarityAffirmed {
 			token.polarity = polarityUncertain
 		}
+	}
+}
+
+func markUncertain(tokens passage) {
+	for _, token := range tokens {
+		token.polarity = polarityUncertain
 	}
 }

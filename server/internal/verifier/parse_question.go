@@ -6,13 +6,13 @@ const maxQuestionLength = 25
 // isQuestionStart matches an opener such as "any" or "do you", and the first word of a sentence that ends in "?".
 func isQuestionStart(tokens passage, index int) bool {
 	if tokens[index].hasRole(roleQuestion) {
-		return true
+		return !tokens.getToken(index - 1).hasRole(roleAffirmation)
 	}
 	if !tokens.getToken(index - 1).hasRole(roleSentenceEnd | roleContrast) {
 		return false
 	}
 	question := getQuestion(tokens, index)
-	return tokens.getToken(index+len(question)).text == "?" && !question.containsRole(roleQuestion)
+	return tokens.getToken(index+len(question)).text == "?" && !question.containsRole(roleQuestion|roleContrast)
 }
 
 // getQuestion returns the tokens from start to the end of the sentence. A segment
@@ -36,10 +36,12 @@ func findAnswerPolarity(tokens passage, start int) polarity {
 	isShortDenial := tokens.getToken(answerIndex).hasRole(roleClauseStart) &&
 		tokens.getToken(answerIndex+1).hasRole(roleNegation) && tokens.getToken(answerIndex+2).hasRole(roleSentenceEnd|roleComma)
 	switch {
+	case question.containsRole(roleOutcome):
+		return polarityAsked
 	case tokens.getToken(denialIndex).hasRole(roleNo) || isShortDenial:
-		return polarityNegated
+		return polarityDenied
 	case denialIndex > answerIndex && !question.containsRole(roleOr):
 		return polarityAffirmed
 	}
-	return polarityUncertain
+	return polarityAsked
 }

@@ -16,20 +16,32 @@ func resolveSides(tokens passage) {
 			continue
 		}
 		token.bodyPart = findBodyPart(tokens, index)
+		if token.bodyPart == "" && isSidePairAt(tokens, index) {
+			token.bodyPart = findBodyPart(tokens, index+2)
+		}
 		if token.hasRole(roleAmbiguousSide) && !isUsedAsSide(tokens, index) {
 			token.side = ""
 		}
 	}
 }
 
-// isUsedAsSide accepts "right knee", "on the right" and "left and right", but not "right, so" or "she left the clinic".
+// isSidePairAt matches "left and right".
+func isSidePairAt(tokens passage, index int) bool {
+	return tokens.getToken(index+1).hasRole(roleAnd|roleOr) && tokens.getToken(index+2).isSide()
+}
+
+// isUsedAsSide accepts "right knee" and "on the right", but not "right, so" or "she left the clinic".
 func isUsedAsSide(tokens passage, index int) bool {
-	if tokens[index].side == sideBoth {
+	previous, next := tokens.getToken(index-1), tokens.getToken(index+1)
+	switch {
+	case tokens[index].side == sideBoth:
 		return tokens[index].bodyPart != ""
+	case previous.hasRole(roleSentenceEnd|roleComma) && next.hasRole(roleSentenceEnd|roleComma):
+		// By itself, "Left." answers "Which knee?", whereas "Right." mostly agrees.
+		return tokens[index].side == sideLeft
 	}
-	next := tokens.getToken(index + 1)
-	return next.isContentWord() || next.isQuantity() || tokens.getToken(index-1).hasRole(roleDeterminer|rolePreposition|roleCorrection) ||
-		(next.hasRole(roleAnd|roleOr) && tokens.getToken(index+2).isSide())
+	return next.isContentWord() || next.isQuantity() || isSidePairAt(tokens, index) ||
+		previous.hasRole(roleDeterminer|rolePreposition|roleCorrection)
 }
 
 // findBodyPart returns the nearest body part in the same phrase. It follows the side in English and precedes it in Spanish.

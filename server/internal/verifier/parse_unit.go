@@ -1,6 +1,9 @@
 package verifier
 
-import "slices"
+import (
+	"cmp"
+	"slices"
+)
 
 // mergeUnits moves each unit into the quantity before it.
 func mergeUnits(tokens passage) passage {
@@ -13,6 +16,9 @@ func mergeUnits(tokens passage) passage {
 		}
 		unitIndex := tokens.skipRoles(index+1, roleUnitModifier)
 		if !isUnitAt(tokens, unitIndex) {
+			if current.isQuantity() && !current.quantity.isImplied {
+				current.quantity.subject = getSubject(tokens.getToken(index-1), tokens.getToken(unitIndex))
+			}
 			continue
 		}
 		if !current.isQuantity() {
@@ -30,6 +36,13 @@ func mergeUnits(tokens passage) passage {
 	return merged
 }
 
+func getSubject(previous, next *token) string {
+	if previous.hasRole(roleLabel) {
+		return previous.text
+	}
+	return next.concept
+}
+
 // isUnitAt is false for the "x" of "2 x 3 cm", which joins two numbers.
 func isUnitAt(tokens passage, index int) bool {
 	candidate := tokens.getToken(index)
@@ -43,12 +56,19 @@ func isTrailingHalfAt(tokens passage, index int) bool {
 	return tokens.getToken(index).hasRole(roleAnd) && half.isQuantity() && half.quantity.number == 0.5 && !isUnitAt(tokens, index+2)
 }
 
-// shareRangeUnits gives the 6 of "6 to 8 weeks" its unit.
+// shareRangeUnits gives the 6 of "6 to 8 weeks" its unit, and both numbers of "stage 2 or 3" their subject.
 func shareRangeUnits(tokens passage) {
 	for index, first := range slices.Backward(tokens) {
-		if first.hasDimension(dimensionNone) && isRangeAt(tokens, index) && !tokens[index+2].quantity.isSchedule() {
-			first.quantity.unit = tokens[index+2].quantity.unit
+		if !first.hasDimension(dimensionNone) || !isRangeAt(tokens, index) {
+			continue
 		}
+		last := tokens[index+2].quantity
+		// "Keflex 500 x 7 days" is no range.
+		if last.isSchedule() || (last.dimension == dimensionDuration && first.quantity.number > last.number) {
+			continue
+		}
+		subject := cmp.Or(first.quantity.subject, last.subject)
+		first.quantity.unit, first.quantity.subject, last.subject = last.unit, subject, subject
 	}
 }
 

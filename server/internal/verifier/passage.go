@@ -67,6 +67,15 @@ func (p passage) getRange(start, end int) passage {
 	return p[min(max(0, start), len(p)):min(end, len(p))]
 }
 
+// getSentence returns the part of index's sentence that is within radius tokens of it.
+func (p passage) getSentence(index, radius int) passage {
+	start := index
+	for start > index-radius && !p.getToken(start-1).isSentenceEnd() {
+		start--
+	}
+	return p.getRange(start, index+radius+1).cutAtRole(roleSentenceEnd)
+}
+
 // skipRoles returns the first index from start whose token has none of roles.
 func (p passage) skipRoles(start int, roles role) int {
 	for start < len(p) && p[start].hasRole(roles) {

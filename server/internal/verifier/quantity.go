@@ -34,6 +34,8 @@ type quantity struct {
 	number float64
 	// denominator is 90 for the 140 of "140/90", and otherwise 0.
 	denominator float64
+	// subject is the word that a number without a unit labels or counts: "stage" or "cats".
+	subject string
 	// isImplied marks a word that is no number, such as "yesterday".
 	isImplied bool
 	// isIndefinite marks "a" or "one", which may be an article or a pronoun.
@@ -42,6 +44,8 @@ type quantity struct {
 	isFormer, isTarget, isLimit bool
 	// medicationName names the medication that this dose or schedule belongs to, if any.
 	medicationName string
+	// isLooselyBound marks a dose that may measure something else: "Lasix, and a 2 g sodium diet".
+	isLooselyBound bool
 }
 
 // newFrequency returns count occurrences in each period. Its base unit is occurrences a second.

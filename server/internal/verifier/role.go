@@ -30,10 +30,12 @@ const (
 
 	roleEvery
 	rolePer
+	roleWithin        // "3 g in 24 hours"
 	roleDurationStart // makes "a week" a duration: "in a week"
 	roleDurationEnd   // "a week ago"
 	roleWeekday
 
+	roleChange     // "increase"
 	roleFormer     // "from 10 mg"
 	roleTarget     // "to 20 mg"
 	roleLimit      // "no more than 3 g"
@@ -46,8 +48,12 @@ const (
 	roleNegation
 	roleStop      // negates an order: "discontinue"
 	roleTrailing  // can negate the words before it: "strep test negative"
-	roleUncertain // neither affirms nor negates what follows: "if"
+	roleCondition // "if"
+	roleUncertain // "possible"
+	roleHedge     // a paraphrase may affirm or negate it: "trouble sleeping"
+	roleReversal  // makes the words before it uncertain: "went away"
 	roleQuestion
+	roleOutcome // the answer concerns this word alone: "Did the Tylenol help?"
 	roleYes
 	roleNo
 )
@@ -76,9 +82,11 @@ var rolesByName = map[string]role{
 	"unit-modifier":  roleUnitModifier,
 	"every":          roleEvery,
 	"per":            rolePer,
+	"within":         roleWithin,
 	"duration-start": roleDurationStart,
 	"duration-end":   roleDurationEnd,
 	"weekday":        roleWeekday,
+	"change":         roleChange,
 	"former":         roleFormer,
 	"target":         roleTarget,
 	"limit":          roleLimit,
@@ -89,7 +97,11 @@ var rolesByName = map[string]role{
 	"negation":       roleNegation,
 	"stop":           roleStop,
 	"trailing":       roleTrailing,
+	"condition":      roleCondition,
 	"uncertain":      roleUncertain,
+	"hedge":          roleHedge,
+	"reversal":       roleReversal,
+	"outcome":        roleOutcome,
 	"question":       roleQuestion,
 	"yes":            roleYes,
 	"no":             roleNo,

@@ -14,9 +14,11 @@ type token struct {
 	text string
 	// segmentIndex is the index, in the transcript, of the segment in which the token starts.
 	segmentIndex int
-	isNumeral    bool
-	medication   *lexicon.Medication
-	quantity     *quantity
+	// hasVocabulary is true when the token's language has word lists.
+	hasVocabulary bool
+	isNumeral     bool
+	medication    *lexicon.Medication
+	quantity      *quantity
 	// bodyPart is the concept that a side describes, if it is known.
 	bodyPart string
 	polarity polarity
@@ -42,17 +44,20 @@ func tokenizeText(text string, vocabulary *vocabulary, segmentIndex int) passage
 		if values := parseNumeral(words[0], vocabulary == vocabulariesByLanguage["en"]); values != nil {
 			for _, value := range values {
 				numeral := term{cardinal: value, isCardinal: true}
-				tokens = append(tokens, &token{term: numeral, text: words[0], isNumeral: true, segmentIndex: segmentIndex})
+				tokens = append(tokens, &token{term: numeral, text: words[0], isNumeral: true})
 			}
 			words = words[1:]
 			continue
 		}
 		next, wordCount := matchToken(words, vocabulary)
-		next.text, next.segmentIndex = strings.Join(words[:wordCount], " "), segmentIndex
+		next.text = strings.Join(words[:wordCount], " ")
 		if !next.hasRole(roleFiller) {
 			tokens = append(tokens, next)
 		}
 		words = words[wordCount:]
+	}
+	for _, token := range tokens {
+		token.segmentIndex, token.hasVocabulary = segmentIndex, vocabulary != fallbackVocabulary
 	}
 	return tokens
 }

@@ -50,7 +50,7 @@ type Verifier struct {
 	segmentIndexesByID map[string]int
 	transcript         passage
 	tokensBySegment    []passage
-	latestOrders       latestOrders
+	orders             orderHistory
 }
 
 type parsedText struct {
@@ -67,7 +67,7 @@ func New(segments []domain.TranscriptSegment) *Verifier {
 		segmentIndexesByID: make(map[string]int, len(segments)),
 		transcript:         transcript,
 		tokensBySegment:    make([]passage, len(segments)),
-		latestOrders:       findLatestOrders(transcript),
+		orders:             buildOrderHistory(transcript),
 	}
 	for index, segment := range segments {
 		verifier.segmentIndexesByID[segment.ID] = index
@@ -97,7 +97,7 @@ func (v *Verifier) VerifyStatement(statement domain.Statement, options Options) 
 
 func (v *Verifier) verifyText(text, evidence parsedText, options Options) (reason string) {
 	if reason = compareTexts(text, evidence); reason == "" && options.RequireLatestDose {
-		return v.latestOrders.checkStatement(text.tokens)
+		return checkSuperseded(text, v.orders)
 	}
 	return reason
 }

@@ -37,6 +37,7 @@ type term struct {
 	// concept is shared by a content word's inflections, synonyms and translations.
 	concept    string
 	isBodyPart bool
+	isFinding  bool
 }
 
 // vocabulary holds the word lists of one language.
@@ -127,8 +128,8 @@ func (v *vocabulary) addTerm(phrase string) *term {
 
 func (v *vocabulary) addConcept(phrase, concept string, isBodyPart bool) {
 	added := v.addTerm(phrase)
-	added.concept, added.isBodyPart = concept, isBodyPart
-	v.conceptsByStem[v.removeSuffix(phrase)] = term{concept: concept, isBodyPart: isBodyPart}
+	added.concept, added.isBodyPart, added.isFinding = concept, isBodyPart, !isBodyPart
+	v.conceptsByStem[v.removeSuffix(phrase)] = term{concept: concept, isBodyPart: isBodyPart, isFinding: !isBodyPart}
 }
 
 // buildContentTerm returns the term of a word that no list has in this exact form.
