@@ -18,6 +18,8 @@ import (
 type subcommand func(ctx context.Context, arguments []string) (report any, err error)
 
 var subcommands = map[string]subcommand{
+	"drafts":     evaluateDrafts,
+	"reviews":    evaluateReviews,
 	"statements": evaluateStatements,
 }
 
