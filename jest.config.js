@@ -12,6 +12,7 @@ module.exports = {
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
   testTimeout: 60000,
+  globalSetup: '<rootDir>/__tests__/support/globalSetup.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpJest.js'],
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
