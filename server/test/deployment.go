@@ -71,12 +71,17 @@ func (d *Deployment) ExecuteSQL(sql string, args ...any) {
 func (d *Deployment) DumpTables() map[string][]string {
 	d.t.Helper()
 	rowsByTable := map[string][]string{}
-	for _, table := range d.queryStrings(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`) {
+	for _, table := range d.listTables() {
 		if rows := d.queryStrings(`SELECT t::text FROM ` + pgx.Identifier{table}.Sanitize() + ` t`); len(rows) > 0 {
 			rowsByTable[table] = rows
 		}
 	}
 	return rowsByTable
+}
+
+func (d *Deployment) listTables() []string {
+	d.t.Helper()
+	return d.queryStrings(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`)
 }
 
 func (d *Deployment) queryStrings(sql string) []string {
