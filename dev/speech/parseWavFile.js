@@ -1,38 +1,16 @@
-import { FULL_SCALE_AMPLITUDE, SAMPLE_RATE } from '@constants/audio';
+import { SAMPLE_RATE } from '@constants/audio';
+
+import { SAMPLE_READERS } from './wavSampleReaders';
 
 const RIFF_HEADER_SIZE = 12;
 const CHUNK_HEADER_SIZE = 8;
 const MIN_FORMAT_SIZE = 16;
 const EXTENSIBLE_FORMAT_SIZE = 40;
 
-const FORMAT_PCM = 1;
-const FORMAT_FLOAT = 3;
 const FORMAT_EXTENSIBLE = 0xfffe;
 
 const CONVERSION_HINT =
   'convert it with `sox INPUT -r 16000 -c 1 -b 16 -e signed OUTPUT.wav`';
-
-function scaleFloatSample(value) {
-  const sample = Math.round(value * FULL_SCALE_AMPLITUDE);
-  return Math.max(
-    -FULL_SCALE_AMPLITUDE,
-    Math.min(FULL_SCALE_AMPLITUDE - 1, sample),
-  );
-}
-
-/** Readers that return a 16-bit sample, by format code and bit depth. */
-const SAMPLE_READERS = {
-  [FORMAT_PCM]: {
-    8: (view, offset) => (view.getUint8(offset) - 128) * 256,
-    16: (view, offset) => view.getInt16(offset, true),
-    24: (view, offset) => view.getInt16(offset + 1, true),
-    32: (view, offset) => view.getInt16(offset + 2, true),
-  },
-  [FORMAT_FLOAT]: {
-    32: (view, offset) => scaleFloatSample(view.getFloat32(offset, true)),
-    64: (view, offset) => scaleFloatSample(view.getFloat64(offset, true)),
-  },
-};
 
 const createView = bytes =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);

@@ -21,7 +21,7 @@ export function joinClips(clips, pauseMs) {
 }
 
 /** Returns `samples` plus white noise within ±`amplitude`. The noise is the same in every call. */
-export function addNoise(samples, amplitude) {
+export function addNoise(samples, amplitude = 50) {
   // The Park-Miller pseudorandom number generator.
   const modulus = 2147483647;
   let state = 1;
@@ -31,6 +31,6 @@ export function addNoise(samples, amplitude) {
   });
 }
 
-export function generateNoise(durationMs, amplitude = 50) {
+export function generateNoise(durationMs, amplitude) {
   return addNoise(new Int16Array(durationMs * SAMPLES_PER_MS), amplitude);
 }

@@ -92,7 +92,7 @@ export const SCRIPTED_VISIT = [
   },
   {
     speaker: 'patient',
-    en: 'Okay, my daughter can drive me.',
+    en: 'That works, my daughter can drive me.',
     es: 'Está bien, mi hija me puede llevar.',
   },
   {

@@ -11,6 +11,7 @@ import { joinClips } from './sampleArrays';
 import { SCRIPTED_VISIT } from './scriptedVisit';
 
 const VOICES = { clinician: 'rms', patient: 'slt' };
+const PAUSE_MS = 600;
 
 /** Returns the samples of `text`, spoken by flite in the voice of `speaker`. */
 export async function synthesizeSpeech(text, speaker = 'clinician') {
@@ -34,18 +35,17 @@ export async function synthesizeSpeech(text, speaker = 'clinician') {
   }
 }
 
-/**
- * Speaks the English text of `lines` (`[{speaker, en}]`).
- * Returns `{samples, wavBytes, utterances: [{text, startMs, endMs}]}`.
- */
-export async function synthesizeVisit({
-  lines = SCRIPTED_VISIT,
-  pauseMs = 600,
-} = {}) {
+/** Returns `[{text, samples}]` for the English lines of the scripted visit. */
+export async function synthesizeClips() {
   const clips = [];
-  for (const { speaker, en: text } of lines) {
+  for (const { speaker, en: text } of SCRIPTED_VISIT) {
     clips.push({ text, samples: await synthesizeSpeech(text, speaker) });
   }
-  const visit = joinClips(clips, pauseMs);
+  return clips;
+}
+
+/** Returns `{samples, wavBytes, utterances: [{text, startMs, endMs}]}` for the scripted visit. */
+export async function synthesizeVisit() {
+  const visit = joinClips(await synthesizeClips(), PAUSE_MS);
   return { ...visit, wavBytes: encodeWav(visit.samples) };
 }

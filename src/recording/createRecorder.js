@@ -79,8 +79,7 @@ export function createRecorder({
     await captureController.startCapture({
       firstChunk: { ...position, language },
       onProgress: progress => store.setState(progress),
-      onHalt: kind =>
-        serializeCommand(haltRecording)(encounter.id, kind).catch(logFailure),
+      onHalt: kind => serializeCommand(haltRecording)(encounter.id, kind),
     });
     store.setState({
       encounterId: encounter.id,
@@ -161,19 +160,16 @@ export function createRecorder({
     if (kind === 'interrupted' && !isActive) {
       return;
     }
-    try {
-      if (isActive) {
-        await pauseRecording();
-      }
-      if (kind !== 'interrupted') {
-        await stopRecording(encounterId);
-      }
-    } finally {
-      // The notice is shown even when a full disk fails the status change.
-      store.setState({ notice: { kind, encounterId } });
-      // iOS does not vibrate until the microphone has stopped.
-      services.vibration.vibrate();
+    // A full disk can fail either step. The encounter then offers Resume or Stop.
+    if (isActive) {
+      await pauseRecording().catch(logFailure);
     }
+    if (kind !== 'interrupted') {
+      await stopRecording(encounterId).catch(logFailure);
+    }
+    store.setState({ notice: { kind, encounterId } });
+    // iOS does not vibrate until the microphone has stopped.
+    services.vibration.vibrate();
   }
 
   /** Ends the recording of an encounter that is being deleted. */

@@ -4,7 +4,7 @@ import { foldForSearch } from '@utils/text';
 import { SPEAKER_CUES } from './speakerCues';
 
 // Every weight is a log-odds. A positive score favors the clinician.
-const QUESTION_WEIGHT = 1.5;
+const QUESTION_WEIGHT = 2;
 const SAME_SPEAKER_AFTER_QUESTION_WEIGHT = -1;
 const SAME_SPEAKER_AFTER_STATEMENT_WEIGHT = 0.5;
 const CLINICIAN_FIRST_WEIGHT = 0.5;

@@ -52,10 +52,13 @@ export function createTranscriptionQueue({
     );
 
     const chunk = await getNextPendingChunk(database, availableLanguages);
-    if (!chunk || isStopped) {
+    if (!chunk) {
       return false;
     }
     await throttle.waitForDelay();
+    if (isStopped) {
+      return false;
+    }
     const startedAt = Date.now();
     if (await transcribeChunk({ database, fileSystem, recognizer }, chunk)) {
       onChunkTranscribed(chunk);

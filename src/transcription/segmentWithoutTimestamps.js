@@ -17,18 +17,19 @@ function alignWithPause(offsetMs, pauseOffsetsMs) {
  * spoken at a constant rate during `utterances`. Offsets count speech time only.
  */
 export function segmentWithoutTimestamps(text, utterances) {
-  const msPerCharacter = getTotalDurationMs(utterances) / text.length;
+  const speechDurationMs = getTotalDurationMs(utterances);
   const pauseOffsetsMs = utterances.map((_, index) =>
     getTotalDurationMs(utterances.slice(0, index + 1)),
   );
-  let characterCount = 0;
+  let remainingLength = text.length;
   let endOffsetMs = 0;
 
   return splitSentences(text).map(sentence => {
     const startOffsetMs = endOffsetMs;
-    characterCount += sentence.length;
+    const msPerCharacter = (speechDurationMs - startOffsetMs) / remainingLength;
+    remainingLength -= sentence.length;
     endOffsetMs = alignWithPause(
-      Math.max(startOffsetMs + 1, characterCount * msPerCharacter),
+      startOffsetMs + sentence.length * msPerCharacter,
       pauseOffsetsMs.filter(offsetMs => offsetMs > startOffsetMs),
     );
     return {

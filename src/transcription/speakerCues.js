@@ -10,15 +10,20 @@ function defineCue(weight, phrases) {
 
 const ENGLISH_CUES = [
   // Addressing the patient and taking a history.
-  defineCue(2, 'your, yourself, sir, madam'),
-  defineCue(1, '(?<!thank )you(?! know)'),
+  defineCue(2.5, 'your, yourself, sir, madam'),
+  defineCue(1.5, '(?<!thank )you(?! know)'),
   defineCue(
     1.5,
     '(?:do|did|have|are|were) you, tell me, you (?:said|mentioned)',
   ),
-  defineCue(1, 'any, anything, anyone, how, what'),
+  defineCue(0.5, 'any, anything, anyone, how, what'),
   // Explaining and planning.
-  defineCue(1, "we, us, let's, need, please"),
+  defineCue(0.5, "we(?! were), us, let's, need, please, help, try"),
+  defineCue(1.5, "i(?:'m| am) (?:going to|gonna), i'll, i will, i'd like"),
+  defineCue(
+    2,
+    '^(?:please )?(?:take|stop|start|continue|keep|avoid|call|come back)',
+  ),
   defineCue(
     2.5,
     `recommend, suggest, advise, prescribe, examine, examination, assess, refer,
@@ -29,14 +34,17 @@ const ENGLISH_CUES = [
     `symptoms?, history, infection, treatment, prescription, dose, tests?, results?,
     important, likely, make sure, follow up, such as, for example`,
   ),
-  defineCue(1, 'okay, ok, all right, alright, great'),
+  defineCue(1.5, 'okay, ok, all right, alright, great'),
   // Describing oneself and answering.
-  defineCue(-2, 'my, myself'),
+  defineCue(-2.5, 'my, myself'),
   defineCue(-0.75, 'i'),
+  defineCue(-3.5, '(?:should|will|do|am) i, can i (?:still|go|take|eat|drive)'),
   defineCue(
     -1,
     "i've, i (?:feel|felt|had|was|get|got|take|took|haven't|didn't|can't|guess)",
   ),
+  defineCue(-0.5, 'was, been, started, just, really, like, kind of, a bit'),
+  defineCue(-1, 'hurts, feels, thanks, doctor(?=[.,?!])'),
   defineCue(-1, '^(?:yes|yeah|yep|no|nope|not really|well|oh)'),
 ];
 
