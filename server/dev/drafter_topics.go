@@ -21,8 +21,9 @@ type topic struct {
 const minUnmatchedLength = 25
 
 var (
-	historySectionKeys = []string{"background", "subjective", "hospitalCourse"}
-	findingSectionKeys = []string{"objective", "hospitalCourse", "assessment"}
+	complaintSectionKeys = []string{"admissionReason", "situation", "subjective"}
+	historySectionKeys   = []string{"background", "subjective", "hospitalCourse"}
+	findingSectionKeys   = []string{"objective", "hospitalCourse", "assessment"}
 
 	// The first topic that matches wins.
 	topics = []topic{
@@ -36,17 +37,15 @@ var (
 			true, []string{"pendingResults", "toDoItems", "nextSteps", "plan"},
 		},
 		{matchWords(`allerg\w+|alergi\w+`), false, []string{"medications", "background", "subjective"}},
+		{matchWords(`treated|gave you|tratamos|le dimos`), true, historySectionKeys},
 		{mentionsMedication, true, []string{"medications", "recommendation", "plan"}},
 		{mentionsMedication, false, historySectionKeys},
 		{
 			matchWords(`follow.?up|see (you|me|your)|come back|schedule|appointment|recheck|repeat|refer\w*|order|` +
-				`weigh yourself|want you to|try to|avoid|cita|regrese|vuelva|evite|pesese`),
+				`weigh yourself|want you to|try to|avoid|cita|programar|regrese|vuelva|evite|pesese`),
 			true, []string{"followUp", "nextSteps", "toDoItems", "plan"},
 		},
-		{
-			matchWords(`admitted|came in|brought you|ingres\w+|hospitaliz\w+`),
-			false, []string{"admissionReason", "situation", "subjective"},
-		},
+		{matchWords(`admitted|came in|brought you|ingres\w+|hospitaliz\w+`), false, complaintSectionKeys},
 		{
 			matchWords(`diagnos\w+|(looks|sounds) like|i think (you|this|it)|likely|pneumonia|infection|failure|` +
 				`exacerbation|flare|neumonia|infeccion|insuficiencia`),
@@ -57,15 +56,17 @@ var (
 				`a1c|creatinine|potassium|sodium|count|show(s|ed)|presion|oxigeno|pulmones|peso`),
 			true, findingSectionKeys,
 		},
+		{matchWords(`better|improv\w+|mejor\w*`), false, []string{"hospitalCourse", "situation", "subjective"}},
 		{
 			matchWords(`pain|hurts?|\w*aches?|cough\w*|fever|breath\w*|dizzy|nausea|swelling|swollen|tired|` +
 				`dolor|duelen?|tos|fiebre|aire|respir\w+|mareos?|hinchad\w+|cansad\w+`),
-			false, []string{"admissionReason", "situation", "subjective"},
+			false, complaintSectionKeys,
 		},
 	}
 
 	isSmallTalk = matchWords(`hello|hi|good (morning|afternoon|evening)|(good|nice|glad) to (see|meet|hear)|thanks?|` +
-		`welcome|take care|bye|goodbye|weather|hola|buen[oa]s (dias|tardes|noches)|gracias|mucho gusto|de nada|adios`)
+		`welcome|take care|bye|goodbye|weather|^that works|^sounds good|` +
+		`hola|buen[oa]s (dias|tardes|noches)|gracias|mucho gusto|de nada|adios|^esta bien`)
 )
 
 // chooseSection falls back to the note type's first section, so it works for any note type.

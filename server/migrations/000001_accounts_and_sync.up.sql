@@ -50,6 +50,11 @@ CREATE TABLE rate_limit_windows (
     PRIMARY KEY (subject_hash, limit_name)
 );
 
+-- While most users have few rows, the planner serves a lookup by id from any index that
+-- starts with user_id, and so reads all the rows of a user who has many. The indexes below
+-- leave it no such choice: they start with another column, or are partial so that only a
+-- query on revision can use them.
+
 CREATE TABLE encounters (
     user_id text COLLATE "C" NOT NULL REFERENCES users ON DELETE CASCADE,
     id text COLLATE "C" NOT NULL,
@@ -67,7 +72,7 @@ CREATE TABLE encounters (
     revision bigint NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX encounters_by_revision ON encounters (user_id, revision);
+CREATE INDEX encounters_by_revision ON encounters (user_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX encounters_by_admission ON encounters (user_id, admission_id)
     WHERE admission_id IS NOT NULL;
 
@@ -84,11 +89,11 @@ CREATE TABLE segments (
     source text NOT NULL,
     updated_at timestamptz NOT NULL,
     revision bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
+    PRIMARY KEY (id, user_id),
     FOREIGN KEY (user_id, encounter_id) REFERENCES encounters ON DELETE CASCADE
 );
-CREATE INDEX segments_by_revision ON segments (user_id, revision);
-CREATE INDEX segments_by_encounter ON segments (user_id, encounter_id);
+CREATE INDEX segments_by_revision ON segments (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX segments_by_encounter ON segments (encounter_id, user_id);
 
 CREATE TABLE notes (
     user_id text COLLATE "C" NOT NULL,
@@ -111,11 +116,11 @@ CREATE TABLE notes (
     json_size_bytes integer NOT NULL GENERATED ALWAYS AS (
         octet_length(sections::text) + coalesce(octet_length(omitted_medications::text), 0)
     ) STORED,
-    PRIMARY KEY (user_id, id),
+    PRIMARY KEY (id, user_id),
     FOREIGN KEY (user_id, encounter_id) REFERENCES encounters ON DELETE CASCADE
 );
-CREATE INDEX notes_by_revision ON notes (user_id, revision);
-CREATE INDEX notes_by_encounter ON notes (user_id, encounter_id);
+CREATE INDEX notes_by_revision ON notes (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX notes_by_encounter ON notes (encounter_id, user_id);
 
 CREATE TABLE tombstones (
     user_id text COLLATE "C" NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -124,4 +129,4 @@ CREATE TABLE tombstones (
     revision bigint NOT NULL,
     PRIMARY KEY (user_id, entity, id)
 );
-CREATE INDEX tombstones_by_revision ON tombstones (user_id, revision);
+CREATE INDEX tombstones_by_revision ON tombstones (user_id, revision) WHERE revision IS NOT NULL;

@@ -12,9 +12,9 @@ import (
 	"windrow/server/internal/wiring"
 )
 
-func exhaustCodeLimit(server *Server, email string) {
+func exhaustCodeLimit(server *Server) {
 	for range 5 {
-		server.ReceiveCode(email)
+		server.ReceiveCode(leeEmail)
 	}
 }
 
@@ -36,7 +36,7 @@ func requireRateLimited(t *testing.T, response Response) {
 func TestSixthCodeForAnAddressIsRateLimitedInAnySpelling(t *testing.T) {
 	t.Parallel()
 	server := StartServer(t)
-	exhaustCodeLimit(server, leeEmail)
+	exhaustCodeLimit(server)
 
 	requireRateLimited(t, server.RequestCode(" LEE@example.org"))
 }
@@ -57,7 +57,7 @@ func TestRetryAfterIsTheTimeUntilTheWindowEnds(t *testing.T) {
 func TestCodeLimitOfOneAddressDoesNotAffectAnother(t *testing.T) {
 	t.Parallel()
 	server := StartServer(t)
-	exhaustCodeLimit(server, leeEmail)
+	exhaustCodeLimit(server)
 
 	RequireStatus(t, server.RequestCode(ortizEmail), http.StatusNoContent)
 }
@@ -65,7 +65,7 @@ func TestCodeLimitOfOneAddressDoesNotAffectAnother(t *testing.T) {
 func TestCodeLimitResetsAfterItsWindow(t *testing.T) {
 	t.Parallel()
 	server := StartServer(t)
-	exhaustCodeLimit(server, leeEmail)
+	exhaustCodeLimit(server)
 
 	server.Clock.Advance(15 * time.Minute)
 
@@ -76,7 +76,7 @@ func TestTwentyFirstCodeInADayIsRateLimited(t *testing.T) {
 	t.Parallel()
 	server := StartServer(t)
 	for range 4 {
-		exhaustCodeLimit(server, leeEmail)
+		exhaustCodeLimit(server)
 		server.Clock.Advance(time.Hour)
 	}
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"strings"
+	"sync"
 	"unicode/utf8"
 
 	"windrow/server/internal/domain"
@@ -30,12 +31,13 @@ const (
 func ComposeNote(
 	ctx context.Context, drafter NoteDrafter, transcript Transcript, noteType NoteType, languages Languages,
 ) (domain.Note, error) {
+	waitForVerifier := startVerifier(transcript)
 	statements, err := drafter.Draft(ctx, transcript, noteType, languages)
 	if err != nil {
 		return domain.Note{}, err
 	}
 	statements = normalizeStatements(statements, languages)
-	transcriptVerifier := verifier.New(transcript.ListSegments())
+	transcriptVerifier := waitForVerifier()
 	if err := applyVerifier(transcriptVerifier, statements, noteType, languages); err != nil {
 		return domain.Note{}, err
 	}
@@ -58,6 +60,17 @@ func ComposeNote(
 		}
 	}
 	return note, checkNoteSize(note)
+}
+
+// startVerifier parses the transcript in the background, so that it adds nothing to the model's time.
+func startVerifier(transcript Transcript) (waitForVerifier func() *verifier.Verifier) {
+	waitForVerifier = sync.OnceValue(func() *verifier.Verifier { return verifier.New(transcript.ListSegments()) })
+	go func() {
+		// OnceValue repeats a panic in the job's goroutine, where it ends the job and not the process.
+		defer func() { _ = recover() }()
+		waitForVerifier()
+	}()
+	return waitForVerifier
 }
 
 // applyVerifier sets the Reason of each of statements.

@@ -1,6 +1,7 @@
 package lexicon
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -8,8 +9,11 @@ import (
 // The space keeps "1½" from folding to "11/2".
 var fractionReplacer = strings.NewReplacer("½", " 1/2", "¼", " 1/4", "¾", " 3/4")
 
+// namePrefixes holds clinical abbreviations as far as their digit.
+var namePrefixes = strings.Fields("a1 hba1 hgba1 o2 spo2 sao2 fio2 co2 pco2 po2 hco3 fev1 s1 s2 t1 t2 dm1 dm2 sglt2 h2")
+
 // SplitWords folds text and splits it into words, numerals, line breaks and
-// single symbols. "B12" gives "b" and "12"; "b.i.d." gives "bid" and ".".
+// single symbols. "5mg" gives "5" and "mg"; "b.i.d." gives "bid" and ".".
 func SplitWords(text string) []string {
 	characters := []rune(FoldText(fractionReplacer.Replace(text)))
 	words := make([]string, 0, len(characters)/3)
@@ -76,10 +80,16 @@ func findWordEnd(characters []rune, start int) int {
 		character := getCharacter(characters, end)
 		isContraction := character == '\'' && isLetter(end+1)
 		isBetweenInitials := character == '.' && !isLetter(end-2) && isLetter(end+1) && !isLetter(end+2)
-		if !isLetter(end) && !isContraction && !isBetweenInitials {
+		if !isLetter(end) && !isContraction && !isBetweenInitials && !isNameDigit(characters, start, end) {
 			return end
 		}
 	}
+}
+
+// isNameDigit matches the digit of "SpO2" or "HbA1c", which is no number.
+func isNameDigit(characters []rune, wordStart, index int) bool {
+	return isDigit(getCharacter(characters, index)) && findNumeralEnd(characters, index) == index+1 &&
+		slices.Contains(namePrefixes, string(characters[wordStart:index+1]))
 }
 
 func isLatinLetter(letter rune) bool {

@@ -55,7 +55,10 @@ func (tx *UserTx) getStoredSegments(
 		tx.userID, encounterID).QueryRow(scanInto(&hasEncounter, &stored.EncounterSegmentCount))
 	batch.Queue(`SELECT `+segmentColumns+` FROM segments WHERE user_id = $1 AND id = ANY($2)`,
 		tx.userID, ids).Query(collectInto(&stored.Segments, scanSegment))
-	batch.Queue(`SELECT id FROM tombstones WHERE user_id = $1 AND entity = $2 AND id = ANY($3)`,
+	// With id = ANY, the planner may read all of the user's tombstones.
+	batch.Queue(`
+		SELECT id FROM unnest($3::text[]) AS uploaded (id)
+		WHERE (SELECT true FROM tombstones WHERE user_id = $1 AND entity = $2 AND id = uploaded.id)`,
 		tx.userID, domain.EntitySegment, ids).Query(collectInto(&stored.DeletedIDs, pgx.RowTo[string]))
 	err := tx.conn.SendBatch(ctx, batch).Close()
 	if err == nil && !hasEncounter {

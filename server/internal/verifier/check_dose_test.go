@@ -17,6 +17,8 @@ func TestDoseThatWasNotSpokenIsUnsupported(t *testing.T) {
 		{"Azithromycin two fifty milligrams.", "Azithromycin 50 mg."},
 		{"Prednisone forty milligrams for five days.", "Prednisone 5 mg."},
 		{"Take half a tablet of the metoprolol.", "Take 1 tablet of metoprolol."},
+		{"Take one tablet of Tylenol.", "Tylenol PO 2 tablets."},
+		{"Take one tablet.", "[es] Tome 1 o 2 pastillas."},
 		{"Take two puffs of albuterol.", "Take one puff of albuterol."},
 		{"Take a tablet and a half of warfarin.", "Take 1 tablet of warfarin."},
 		{"[es] Tome dos pastillas de ibuprofeno.", "[es] Tome una pastilla de ibuprofeno."},
@@ -60,6 +62,7 @@ func TestEquivalentDoseIsSupported(t *testing.T) {
 		{"[es] Metformina mil miligramos.", "[es] Metformina 1.000 mg."},
 		{"Carvedilol three point one two five milligrams.", "[es] Carvedilol 3.125 mg."},
 		{"Carvedilol three point one two five milligrams.", "[es] Carvedilol 3,125 mg."},
+		{"[es] Tome 1 o 2 pastillas.", "Take 1 or 2 pills."},
 		{"[es] Tome media pastilla.", "Take half a pill."},
 	})
 }

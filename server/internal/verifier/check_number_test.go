@@ -28,7 +28,7 @@ func TestEquivalentNumberIsSupported(t *testing.T) {
 		{"Your pressure is one forty over ninety.", "BP 140/90 mmHg."},
 		{"Your A1c is seven point two.", "A1c 7.2%."},
 		{"Your A one C is seven point two.", "HbA1c 7.2%."},
-		{"Oxygen is ninety four percent on two liters.", "SpO2 94% on 2 L O2."},
+		{"Oxygen is ninety four percent on three liters.", "SpO2 94% on 3 L O2."},
 		{"Her temperature was one oh two point four.", "Temperature 102.4 °F."},
 		{"Come back in two weeks.", "Come back in 14 days."},
 		{"Come back in a couple of weeks.", "Follow up in 2 weeks."},

@@ -111,7 +111,7 @@ func (s scope) advance(tokens passage, index int) scope {
 		s.itemWordCount = 0
 	case token.hasRole(roleComma|roleAnd) && isListItemAt(tokens, index+1):
 		s.itemWordCount = 0
-	case token.hasRole(roleComma|roleAnd|rolePreposition|roleTarget) && !isCuePending:
+	case token.hasRole(roleComma) || (token.hasRole(roleAnd|rolePreposition|roleTarget) && !isCuePending):
 		s.isInModifier = true
 	}
 	return s

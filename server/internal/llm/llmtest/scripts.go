@@ -54,8 +54,9 @@ func (c Call) HasLine(lineNumber int) bool {
 
 // ListStatementTexts returns the prompt's numbered statements.
 func (c Call) ListStatementTexts() []string {
+	_, statements, _ := strings.Cut(c.GetPrompt(), "<statements>")
 	var texts []string
-	for _, groups := range numberedStatementPattern.FindAllStringSubmatch(c.GetPrompt(), -1) {
+	for _, groups := range numberedStatementPattern.FindAllStringSubmatch(statements, -1) {
 		texts = append(texts, groups[1])
 	}
 	return texts
