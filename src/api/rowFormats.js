@@ -21,14 +21,10 @@ function convertFields(row, fields, convertTime) {
   return convertedRow;
 }
 
-/** Returns `fields` of `row`, in that order, as the API takes them. */
-export function encodeFields(row, fields) {
-  return convertFields(row, fields, timeMs => new Date(timeMs).toISOString());
-}
-
-/** Returns only the fields that `schema` declares, so that local fields stay on the device. */
+/** Keeps the non-null fields that `schema` declares, so local fields stay on the device. */
 export function encodeRow(row, schema) {
-  return encodeFields(row, Object.keys(schema.shape));
+  const fields = Object.keys(schema.shape).filter(field => row[field] !== null);
+  return convertFields(row, fields, timeMs => new Date(timeMs).toISOString());
 }
 
 export function decodeRow(row) {

@@ -118,7 +118,7 @@ export function insertRecognizedSegments(db, encounterId, recognizedSegments) {
     }
     const updatedAt = transaction.getNowMs();
     // Only the recording device recognizes segments, so a counter is unique.
-    // Random ids do not compress, and would add a third to each upload.
+    // Unlike a random id, it adds almost nothing to a gzip batch.
     const rows = fittedSegments.map((segment, offset) =>
       segmentInputSchema.parse({
         ...segment,

@@ -55,18 +55,23 @@ export function listSyncOpGroups(db) {
 }
 
 /**
- * Lists the SyncOps that could change a draft of `noteId`: those of its source
- * encounters, their segments and the note itself, and the deletion of any
- * encounter, which the server may still count as part of the admission.
+ * Lists the SyncOps that could change a draft of `noteId`: those of its
+ * `sourceEncounters`, their segments and the note itself. In an admission, any
+ * encounter's deletion counts too, since that may have been one of its visits.
  */
-export function listSyncOpsBeforeDraft(db, sourceEncounterIds, noteId) {
+export function listSyncOpsBeforeDraft(db, sourceEncounters, noteId) {
+  const isInAdmission = sourceEncounters.some(row => row.admissionId);
   return syncOps.selectRows(
     db,
     `WHERE NOT is_rejected AND (
        (entity != 'note' AND encounter_id IN ${JSON_LIST})
        OR (entity = 'note' AND entity_id = ?)
-       OR (entity = 'encounter' AND op = 'delete'))`,
-    [JSON.stringify(sourceEncounterIds), noteId],
+       OR (entity = 'encounter' AND op = 'delete' AND ?))`,
+    [
+      JSON.stringify(sourceEncounters.map(({ id }) => id)),
+      noteId,
+      BOOLEAN.encode(isInAdmission),
+    ],
   );
 }
 

@@ -17,7 +17,7 @@ async function getNextState(transaction, { encounterId, type, noteId }) {
   if (wordCount < MIN_DRAFT_WORD_COUNT) {
     return { status: 'failed', errorCode: 'transcript_too_short' };
   }
-  const syncOps = await listSyncOpsBeforeDraft(transaction, sourceIds, noteId);
+  const syncOps = await listSyncOpsBeforeDraft(transaction, sources, noteId);
   const failedOp = syncOps.find(({ lastError }) => lastError);
   if (failedOp) {
     return { status: 'failed', errorCode: failedOp.lastError };

@@ -6,6 +6,7 @@ import {
 
 import { applyServerChanges } from './applyServerChanges';
 import { claimDraftRequests } from './claimDraftRequests';
+import { enqueueWholeEncounter } from './pendingChanges';
 
 // The model has not failed, so these are sent again without a tap on Retry.
 const TRANSIENT_ERROR_CODES = [
@@ -23,7 +24,10 @@ export function createDraftSender({ database, api, taskGroup, deviceInfo }) {
   const requeueRequests = errorCodes =>
     taskGroup.runTask(() => requeueFailedDraftRequests(database, errorCodes));
 
-  async function handleFailure({ requestId }, error) {
+  async function handleFailure({ requestId, encounterId }, error) {
+    if (error.code === 'not_found') {
+      await enqueueWholeEncounter(database, encounterId);
+    }
     await setDraftRequestStatus(database, requestId, {
       status: 'failed',
       errorCode: error.code ?? 'internal',

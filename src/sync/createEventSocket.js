@@ -2,6 +2,7 @@ const FIRST_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60000;
 // A socket that closes sooner than this counts as a failure to connect.
 const STABLE_CONNECTION_MS = 30000;
+const SESSION_ENDED_CLOSE_CODE = 4401;
 
 /** The jitter spreads out the devices that one server restart disconnected. */
 function getReconnectDelayMs(failureCount) {
@@ -10,7 +11,13 @@ function getReconnectDelayMs(failureCount) {
 }
 
 /** Keeps a WebSocket to `GET /events` open between `connect` and `disconnect`. */
-export function createEventSocket({ services, getToken, onOpen, onMessage }) {
+export function createEventSocket({
+  services,
+  getToken,
+  onOpen,
+  onMessage,
+  onSessionEnd,
+}) {
   const url = `${services.apiBaseUrl.replace(/^http/, 'ws')}/events`;
   let socket = null;
   let timeoutId = null;
@@ -21,6 +28,13 @@ export function createEventSocket({ services, getToken, onOpen, onMessage }) {
       failureCount = 0;
     }, STABLE_CONNECTION_MS);
     onOpen();
+  }
+
+  function handleClose({ code }) {
+    scheduleReconnect();
+    if (code === SESSION_ENDED_CLOSE_CODE) {
+      onSessionEnd();
+    }
   }
 
   function scheduleReconnect() {
@@ -36,7 +50,7 @@ export function createEventSocket({ services, getToken, onOpen, onMessage }) {
       socket = services.openSocket({ url, token: getToken() });
       socket.onopen = handleOpen;
       socket.onmessage = () => onMessage();
-      socket.onclose = scheduleReconnect;
+      socket.onclose = handleClose;
     } catch {
       scheduleReconnect();
     }
@@ -45,7 +59,8 @@ export function createEventSocket({ services, getToken, onOpen, onMessage }) {
   function disconnect() {
     clearTimeout(timeoutId);
     if (socket) {
-      socket.onopen = null;
+      // Android ignores `close` on a socket that is still connecting.
+      socket.onopen = ({ target }) => target.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

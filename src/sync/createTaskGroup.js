@@ -1,3 +1,5 @@
+import { coalesceCalls } from '@utils/coalesceCalls';
+
 /** Owns background tasks and timers, so that one `stop` ends them all. */
 export function createTaskGroup() {
   const abortController = new AbortController();
@@ -34,23 +36,9 @@ export function createTaskGroup() {
     };
   }
 
-  /**
-   * Returns a function that runs `task` after the run in progress, and resolves
-   * when it is done. All calls made during one run share the next run.
-   */
+  /** Returns a function that requests a run of `task`. Runs do not overlap. */
   function coalesceTask(task) {
-    let lastRun = Promise.resolve();
-    let isQueued = false;
-    return () => {
-      if (!isQueued) {
-        isQueued = true;
-        lastRun = lastRun.then(() => {
-          isQueued = false;
-          return runTask(task);
-        });
-      }
-      return lastRun;
-    };
+    return coalesceCalls(() => runTask(task));
   }
 
   /** Aborts `signal`, and resolves when no task is running. */

@@ -35,6 +35,7 @@ async function listGroupsByPriority(database) {
 export function createUploader({ database, api, taskGroup, onRecover }) {
   const uploadsByEncounterId = new Map();
   const cancelBackoffByEncounterId = new Map();
+  const failedEncounterIds = new Set();
   let pauseCount = 0;
 
   const startUploads = taskGroup.coalesceTask(async () => {
@@ -70,7 +71,7 @@ export function createUploader({ database, api, taskGroup, onRecover }) {
       await (encounterId === null
         ? uploadProfile({ database, api })
         : uploadEncounter({ database, api }, encounterId));
-      if (attempts > 0) {
+      if (failedEncounterIds.delete(encounterId)) {
         await onRecover();
       }
     } catch (error) {
@@ -82,6 +83,7 @@ export function createUploader({ database, api, taskGroup, onRecover }) {
   }
 
   async function handleFailure(encounterId, attempts, error) {
+    failedEncounterIds.add(encounterId);
     const delayMs = error.retryAfterMs ?? getRetryDelayMs(attempts);
     if (error.code === 'rate_limited') {
       pauseUploads(delayMs);

@@ -41,7 +41,10 @@ export function readPendingChanges(database, encounterId) {
   });
 }
 
-/** Queues an encounter with all its segments and notes, as if it had never been uploaded. */
+/**
+ * Queues an encounter with all its segments and notes. This answers a 404 from
+ * a server that was restored from a backup older than the encounter.
+ */
 export function enqueueWholeEncounter(database, encounterId) {
   return database.transaction(async transaction => {
     const encounter = await getEncounter(transaction, encounterId);

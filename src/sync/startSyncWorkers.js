@@ -43,6 +43,8 @@ export function startSyncWorkers({
     // The server is reachable, and changes made while disconnected sent no event.
     onOpen: syncNow,
     onMessage: puller.pullChanges,
+    // The pull's 401 tells a revoked session from a deleted account.
+    onSessionEnd: puller.pullChanges,
   });
 
   async function retryFailures() {

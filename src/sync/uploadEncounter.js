@@ -46,21 +46,40 @@ async function uploadSegments({ database, api }, changes) {
 }
 
 /**
- * The server takes segments only for an encounter that it has, and must not see
- * `ready` before it has them all, or another device could draft from half a
- * transcript.
+ * The server takes segments only for an encounter that it has, so this creates
+ * it with an earlier version that is not `ready`. The segments do not wait for
+ * that reply, which saves a round trip. If they overtake it, as they
+ * can on a fast link, they are sent again.
+ */
+async function uploadFirstSegments({ database, api }, encounter, changes) {
+  const [creation, upload] = await Promise.allSettled([
+    api.encounters.upsertEncounter({
+      ...encounter,
+      status: encounter.status === 'ready' ? 'transcribing' : encounter.status,
+      updatedAt: encounter.updatedAt - 1,
+    }),
+    uploadSegments({ database, api }, changes),
+  ]);
+  const error = creation.reason ?? upload.reason;
+  if (error?.code === 'not_found') {
+    await uploadSegments({ database, api }, changes);
+  } else if (error) {
+    throw error;
+  }
+}
+
+/**
+ * The encounter goes last. If the server saw `ready` before it had all the
+ * segments, another device could draft from half a transcript.
  */
 async function uploadTranscript({ database, api }, changes) {
   const { encounterUpsert, segmentUpserts } = changes;
   const encounter = encounterUpsert?.row;
   if (encounter && !encounter.isOnServer && segmentUpserts.length > 0) {
-    await api.encounters.upsertEncounter({
-      ...encounter,
-      status: encounter.status === 'ready' ? 'transcribing' : encounter.status,
-      updatedAt: encounter.updatedAt - 1,
-    });
+    await uploadFirstSegments({ database, api }, encounter, changes);
+  } else {
+    await uploadSegments({ database, api }, changes);
   }
-  await uploadSegments({ database, api }, changes);
   if (encounter) {
     await sendSyncOps(database, [encounterUpsert], () =>
       sendEncounter(api, encounter),
@@ -93,7 +112,6 @@ export async function uploadEncounter({ database, api }, encounterId) {
       return;
     }
     if (error.code === 'not_found') {
-      // The server was restored from a backup that predates this encounter.
       await enqueueWholeEncounter(database, encounterId);
     }
     throw error;

@@ -11,6 +11,7 @@ export const EMPTY_PAGE = {
 };
 
 const REPLIES = {
+  deleteEncounter: () => undefined,
   getProfile: () => buildUser(),
   pullChanges: () => EMPTY_PAGE,
   upsertEncounter: encounter => encounter,

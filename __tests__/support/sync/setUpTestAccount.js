@@ -15,7 +15,7 @@ export function setUpTestAccount() {
     fixture.phone = await fixture.account.addDevice();
     fixture.tablet = await fixture.account.addDevice();
   });
-  afterEach(() => fixture.account.stopDevices());
+  afterEach(() => fixture.account?.stopDevices());
   afterAll(() => fixture.server?.stop());
   return fixture;
 }

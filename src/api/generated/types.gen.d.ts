@@ -74,7 +74,13 @@ export type User = {
     autoDeleteAudio: boolean;
     createdAt: string;
 };
+/**
+ * The value `deleted` stays on the phone, which sends DELETE instead.
+ */
 export type EncounterStatus = 'recording' | 'paused' | 'captured' | 'transcribing' | 'ready' | 'deleted';
+/**
+ * Its id has at most 100 characters, because its notes' ids extend it.
+ */
 export type Encounter = {
     id: Id;
     /**
@@ -121,7 +127,7 @@ export type SegmentBatch = {
 };
 export type SegmentBatchResult = {
     /**
-     * The stored rows that beat the upload.
+     * The stored rows that beat the upload and differ from it.
      */
     segments: Array<TranscriptSegment>;
     /**
@@ -144,7 +150,7 @@ export type Statement = {
     /**
      * Why the statement is unsupported: citation, number, dose, unit,
      * frequency, medication, laterality, negation, superseded,
-     * translation or entailment.
+     * translation, entailment or length.
      *
      */
     reason?: string;

@@ -1,7 +1,14 @@
-import { zSyncPage } from '../generated/zod.gen';
+import * as z from 'zod';
+
+import { zNote, zSyncPage } from '../generated/zod.gen';
 import { decodeEncounter, decodeNote, decodeRow } from '../rowFormats';
 
 const PAGE_TIMEOUT_MS = 120000;
+
+// A note type that only a newer server knows must not stop this app's pulls.
+const pageReply = zSyncPage.extend({
+  notes: z.array(zNote.extend({ type: z.string() })),
+});
 
 export function createSyncService({ sendRequest }) {
   return {
@@ -12,7 +19,7 @@ export function createSyncService({ sendRequest }) {
         url: '/sync',
         params: { since: cursor },
         timeout: PAGE_TIMEOUT_MS,
-        schema: zSyncPage,
+        schema: pageReply,
       });
       return {
         ...page,
