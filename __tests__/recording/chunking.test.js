@@ -27,6 +27,17 @@ it('cuts a chunk at the quietest point after 27 s', async () => {
   expect(firstChunk.durationSec).toBe(28.1);
 });
 
+it('cuts at the previous pause when speech has no pause after 27 s', async () => {
+  const phone = await startPipeline();
+  const encounterId = await phone.startEncounter();
+
+  await phone.playSamples(generateNoise(24000));
+  await phone.playSamples(generateNoise(7000, 5000));
+
+  const [firstChunk] = await listChunks(phone.database, encounterId);
+  expect(firstChunk.durationSec).toBe(23.85);
+});
+
 it('recognizes the speech before and after a language switch in its own language', async () => {
   const phone = await startPipeline();
   const encounterId = await phone.startEncounter({

@@ -2,15 +2,13 @@ import { nanoid } from 'nanoid';
 
 import { SAMPLE_RATE, SAMPLES_PER_MS } from '@constants/audio';
 import {
-  findQuietestTimeMs,
   FRAME_SAMPLE_COUNT,
   measureFrameEnergies,
 } from '@transcription/frameEnergy';
 import { buildChunkFilePath } from '@utils/audioPaths';
 
-const MIN_CUT_MS = 27000;
-// sherpa-onnx discards Whisper input after 29.5 s.
-const MAX_CHUNK_MS = 29500;
+import { findCutTimeMs, MAX_CHUNK_MS } from './findCutTime';
+
 const MAX_CHUNK_SAMPLE_COUNT = MAX_CHUNK_MS * SAMPLES_PER_MS;
 const APPEND_SAMPLE_COUNT = SAMPLE_RATE;
 
@@ -98,11 +96,7 @@ export function createChunkCutter(firstChunk, writer) {
         addSamples(chunk, remainingSamples.subarray(0, capacity));
         remainingSamples = remainingSamples.subarray(capacity);
         if (chunk.sampleCount === MAX_CHUNK_SAMPLE_COUNT) {
-          const cutMs = findQuietestTimeMs(
-            chunk.energies,
-            MIN_CUT_MS,
-            MAX_CHUNK_MS,
-          );
+          const cutMs = findCutTimeMs(chunk.energies);
           cutChunk(cutMs * SAMPLES_PER_MS, chunk.language);
         }
       }

@@ -19,7 +19,7 @@ function estimateNoiseEnergy(energies) {
  * Returns `[{startMs, endMs}]` for the sounds in `energies`. The threshold is
  * relative to their own noise floor, so it follows a quiet voice and a loud room.
  */
-export function findUtterances(energies) {
+export function findUtterances(energies, minPauseMs = MIN_PAUSE_MS) {
   const threshold = estimateNoiseEnergy(energies) * SPEECH_TO_NOISE_RATIO;
   const utterances = [];
   energies.forEach((energy, frame) => {
@@ -29,7 +29,7 @@ export function findUtterances(energies) {
     const startMs = frame * FRAME_MS;
     const endMs = startMs + FRAME_MS;
     const lastUtterance = utterances.at(-1);
-    if (lastUtterance && startMs - lastUtterance.endMs < MIN_PAUSE_MS) {
+    if (lastUtterance && startMs - lastUtterance.endMs < minPauseMs) {
       lastUtterance.endMs = endMs;
     } else {
       utterances.push({ startMs, endMs });
