@@ -23,8 +23,14 @@ describe('getNoteState', () => {
     [null, { note: draft, isOnline: false }],
     ['network', { isOnline: false }],
     ['network', { draftRequest: queued, isOnline: false }],
-    ['transcript', { sourceEncounters: [ready, transcribing] }],
-    ['earlierTranscript', { sourceEncounters: [transcribing, ready] }],
+    [
+      'transcript',
+      { draftRequest: queued, sourceEncounters: [ready, transcribing] },
+    ],
+    [
+      'earlierTranscript',
+      { draftRequest: queued, sourceEncounters: [transcribing, ready] },
+    ],
   ])('returns wait reason %s for %j', (expectedReason, overrides) => {
     expect(getState(overrides).waitReason).toBe(expectedReason);
   });

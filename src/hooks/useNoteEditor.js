@@ -13,6 +13,13 @@ import { useErrorSnackbar } from './useErrorSnackbar';
 import { useRuntime } from './useRuntime';
 import { useSnackbar } from './useSnackbar';
 
+const CLOSED_FIELD = { sectionIndex: null, initialText: '' };
+
+/** `note` must be the stored row, because the rendered one lags behind a commit. */
+function buildField(note, sectionIndex) {
+  return { sectionIndex, initialText: note.sections[sectionIndex].body };
+}
+
 function isSectionTooLong({ body }) {
   return countCharacters(body) > MAX_SECTION_LENGTH;
 }
@@ -23,7 +30,7 @@ export function useNoteEditor(noteId) {
   const { database } = useRuntime();
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
-  const [sectionIndex, setSectionIndex] = useState(null);
+  const [field, setField] = useState(CLOSED_FIELD);
 
   function saveEdit(getEdit) {
     return database.transaction(async transaction => {
@@ -36,8 +43,8 @@ export function useNoteEditor(noteId) {
   const autosave = useAutosave({
     maxLength: MAX_SECTION_LENGTH,
     saveText: body =>
-      saveEdit(note => updateSection(note, sectionIndex, { body })),
-    onClose: () => setSectionIndex(null),
+      saveEdit(note => updateSection(note, field.sectionIndex, { body })),
+    onClose: () => setField(CLOSED_FIELD),
   });
   useDiscardConfirmation(autosave.errorMessage !== null);
 
@@ -51,21 +58,24 @@ export function useNoteEditor(noteId) {
     onError: showError,
   });
 
-  function openSection(index) {
-    runAfterSave(() => setSectionIndex(index));
+  function openSection(sectionIndex) {
+    runAfterSave(({ note }) => setField(buildField(note, sectionIndex)));
   }
 
   /** Stores `getEdit(note)`, and then opens the section at `nextSectionIndex`, if any. */
   function applyEdit(getEdit, nextSectionIndex = null) {
     runAfterSave(async ({ note }) => {
-      if (getEdit(note).sections.some(isSectionTooLong)) {
+      const editedNote = getEdit(note);
+      if (editedNote.sections.some(isSectionTooLong)) {
         showSnackbar(t('unresolved.sectionFull'), { isError: true });
         return;
       }
       await saveEdit(getEdit);
-      setSectionIndex(nextSectionIndex);
+      if (nextSectionIndex !== null) {
+        setField(buildField(editedNote, nextSectionIndex));
+      }
     });
   }
 
-  return { ...autosave, sectionIndex, openSection, applyEdit, runAfterSave };
+  return { ...autosave, ...field, openSection, applyEdit, runAfterSave };
 }

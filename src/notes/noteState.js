@@ -21,9 +21,11 @@ export function getNoteState({
   isOnline,
 }) {
   const status = draftRequest?.status ?? note?.status ?? null;
-  const isUnsent = status === null || status === 'queued';
+  const isWaiting = status === 'queued' || (status === null && !isOnline);
   return {
     status,
-    waitReason: isUnsent ? getWaitReason({ sourceEncounters, isOnline }) : null,
+    waitReason: isWaiting
+      ? getWaitReason({ sourceEncounters, isOnline })
+      : null,
   };
 }

@@ -6,7 +6,8 @@ import { getNoteTitle } from './noteTypes';
 // default. WebKit ignores `break-after`, so `.opening` keeps a heading on the
 // same page as its first line.
 const STYLE_SHEET = `
-@page { margin: 54pt; }
+@page { margin: 54pt; @bottom-center { direction: ltr; font: 10pt sans-serif;
+  content: counter(page) ' / ' counter(pages); } }
 body { margin: 0; color: #1a2b32; overflow-wrap: anywhere;
   font: 14pt/1.45 -apple-system, Roboto, 'Noto Sans', sans-serif; }
 h1 { margin: 0; padding-bottom: 8pt; border-bottom: 2.5pt solid #005f73;

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { maxWidths, spacing } from './scales';
 
 const TABLET_SHORTEST_SIDE = 600;
-const NARROW_SCALED_WIDTH = 300;
+const NARROW_SCALED_WIDTH = 280;
 
 /** `isNarrow` means that the text is too large for the window to hold two controls in a row. */
 export function useLayout() {

@@ -18,6 +18,16 @@ export default function AdmissionVisits({ encounter }) {
 
   return (
     <>
+      <Button
+        variant="secondary"
+        icon="microphone-plus"
+        label={t('admission.recordNext')}
+        onPress={() =>
+          navigation.navigate('NewEncounter', {
+            previousEncounterId: encounter.id,
+          })
+        }
+      />
       {visits.length > 1 && (
         <ListGroup title={t('admission.title')}>
           {visits.map(visit => (
@@ -32,16 +42,6 @@ export default function AdmissionVisits({ encounter }) {
           ))}
         </ListGroup>
       )}
-      <Button
-        variant="secondary"
-        icon="microphone-plus"
-        label={t('admission.recordNext')}
-        onPress={() =>
-          navigation.navigate('NewEncounter', {
-            previousEncounterId: encounter.id,
-          })
-        }
-      />
     </>
   );
 }

@@ -9,13 +9,13 @@ export default function AppLock({ children }) {
   const { isActive, isLocked, unlock } = useAppLock();
 
   return (
-    <IsLockedContext value={isLocked}>
+    <>
       <View collapsable={false} aria-hidden={isLocked} style={styles.content}>
-        {children}
+        <IsLockedContext value={isLocked}>{children}</IsLockedContext>
       </View>
       {isLocked && <LockView isActive={isActive} onUnlock={unlock} />}
       {!isLocked && !isActive && <LogoCover />}
-    </IsLockedContext>
+    </>
   );
 }
 

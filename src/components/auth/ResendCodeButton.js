@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import Button from '@components/ui/Button';
+import Text from '@components/ui/Text';
 import { useCountdown } from '@hooks/useCountdown';
 import { useErrorSnackbar } from '@hooks/useErrorSnackbar';
 import { useRuntime } from '@hooks/useRuntime';
@@ -25,16 +26,18 @@ export default function ResendCodeButton({ email, onResend }) {
     onError: showError,
   });
 
+  if (remainingSec > 0) {
+    return (
+      <Text variant="smallStrong" color="textMuted">
+        {t('code.resendIn', { remainingSec })}
+      </Text>
+    );
+  }
   return (
     <Button
-      variant="plain"
+      variant="secondary"
       size="compact"
-      label={
-        remainingSec > 0
-          ? t('code.resendIn', { remainingSec })
-          : t('code.resend')
-      }
-      disabled={remainingSec > 0}
+      label={t('code.resend')}
       isLoading={codeRequest.isPending}
       onPress={() => codeRequest.mutate()}
     />

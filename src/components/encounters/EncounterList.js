@@ -39,21 +39,20 @@ export default function EncounterList({
     [encounters, startOfTodayMs],
   );
 
-  const renderItem = ({ item }) => (
-    <View style={columnStyle}>
-      {item.type === 'heading' ? (
-        <GroupTitle style={styles.heading}>
-          {t(`group.${item.group}`)}
-        </GroupTitle>
-      ) : (
+  const renderItem = ({ item }) =>
+    item.type === 'heading' ? (
+      <View style={[columnStyle, styles.heading]}>
+        <GroupTitle>{t(`group.${item.group}`)}</GroupTitle>
+      </View>
+    ) : (
+      <View style={[columnStyle, styles.row]}>
         <EncounterRow
           encounter={item.encounter}
           isToday={item.group === 'today'}
           {...rowProps}
         />
-      )}
-    </View>
-  );
+      </View>
+    );
 
   return (
     <FlashList
@@ -89,4 +88,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   header: { gap: spacing.md, paddingVertical: spacing.xs },
   heading: { paddingBottom: spacing.sm },
+  row: { paddingBottom: spacing.md },
 });

@@ -11,7 +11,10 @@ const ACTION_WIDTH = 88;
 const OPEN_OFFSET = -(ACTION_WIDTH + spacing.sm);
 const ACTIVATION_DISTANCE = 12;
 
-/** A swipe to the left reveals a Delete button. The row closes when the list recycles it for another `rowId`. */
+/**
+ * A swipe to the left reveals a Delete button under `children({isRevealed})`.
+ * The row closes when the list recycles it for another `rowId`.
+ */
 export default function SwipeToDelete({ rowId, onDelete, children }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
@@ -55,7 +58,11 @@ export default function SwipeToDelete({ rowId, onDelete, children }) {
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false}>
         {isRevealed && (
-          <Touchable onPress={handleDelete} style={styles.action}>
+          <Touchable
+            aria-label={t('delete')}
+            onPress={handleDelete}
+            style={styles.action}
+          >
             <Icon name="trash-can-outline" color="onDanger" />
             <Text
               variant="smallStrong"
@@ -67,7 +74,7 @@ export default function SwipeToDelete({ rowId, onDelete, children }) {
           </Touchable>
         )}
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
+          {children({ isRevealed })}
           {isRevealed && (
             <Pressable
               aria-hidden

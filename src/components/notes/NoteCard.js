@@ -1,8 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '@components/ui/Card';
 import Notice from '@components/ui/Notice';
+import Text from '@components/ui/Text';
 import { retryDraftRequest } from '@database/draftRequestRepository';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useRequestDraft } from '@hooks/useRequestDraft';
@@ -16,6 +18,7 @@ import NoteButton from './NoteButton';
 
 /** Opens the note of `entry`, or requests it and calls `onQueued()`. */
 export default function NoteCard({ encounterId, entry, onQueued }) {
+  const { t } = useTranslation('notes');
   const navigation = useNavigation();
   const { database } = useRuntime();
   const getErrorMessage = useErrorMessage();
@@ -59,7 +62,11 @@ export default function NoteCard({ encounterId, entry, onQueued }) {
           tone="danger"
           message={getErrorMessage(error)}
           style={styles.notice}
-        />
+        >
+          {error.code === 'transcript_too_short' && (
+            <Text variant="small">{t('tooShortHint')}</Text>
+          )}
+        </Notice>
       )}
       {draftRequest?.status === 'failed' && (
         <DraftFailureNotice

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '@components/ui/Button';
 import IconButton from '@components/ui/IconButton';
 import Screen from '@components/ui/Screen';
 import { useIsKeyboardVisible } from '@hooks/useIsKeyboardVisible';
@@ -24,20 +23,15 @@ export default function NoteEditor({ details, onOpenTranscript }) {
       regenerateNote(savedDetails.note, language),
     );
 
-  const footer =
-    isKeyboardVisible && editor.sectionIndex !== null ? (
-      <Button
-        size="compact"
-        label={t('transcript:autosave.done')}
-        onPress={editor.finishEditing}
-      />
-    ) : (
-      <NoteActionBar
-        details={details}
-        editor={editor}
-        onOpenTranscript={onOpenTranscript}
-      />
-    );
+  // On a small phone, the field and its error need all the space above the keyboard.
+  const isTyping = isKeyboardVisible && editor.sectionIndex !== null;
+  const footer = !isTyping && (
+    <NoteActionBar
+      details={details}
+      editor={editor}
+      onOpenTranscript={onOpenTranscript}
+    />
+  );
 
   return (
     <Screen

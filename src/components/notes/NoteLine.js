@@ -26,17 +26,21 @@ export default function NoteLine({
   const handlePress = () => {
     setIsExpanded(!isExpanded);
     // A tablet's transcript is beside the note, so opening it hides nothing.
-    if (isTablet && firstSource && !isExpanded) {
+    if (isTablet && !isExpanded) {
       onOpenTranscript(firstSource.encounter.id, firstSource.segmentId);
     }
   };
 
-  if (sources.length === 0) {
+  if (!firstSource) {
+    const isSourceDeleted = sources.length > 0;
     return (
       <View style={styles.uncited}>
         {text}
-        <Text variant="caption" color="textMuted">
-          {t('sources.ownText')}
+        <Text
+          variant="caption"
+          color={isSourceDeleted ? 'warning' : 'textMuted'}
+        >
+          {isSourceDeleted ? t('sources.deleted') : t('sources.ownText')}
         </Text>
       </View>
     );

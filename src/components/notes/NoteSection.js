@@ -6,10 +6,13 @@ import Card from '@components/ui/Card';
 import IconButton from '@components/ui/IconButton';
 import Notice from '@components/ui/Notice';
 import Text from '@components/ui/Text';
-import { sizes, spacing } from '@theme';
+import { sizes, spacing, useLayout } from '@theme';
 import { getDirectionStyle } from '@utils/textDirection';
 import SectionLines from './SectionLines';
 import UnsupportedStatements from './UnsupportedStatements';
+
+// Above this scale, a one-word heading is wider than a 320-point window.
+const MAX_HEADING_FONT_SCALE = 1.6;
 
 export default function NoteSection({
   sectionIndex,
@@ -19,6 +22,7 @@ export default function NoteSection({
   onOpenTranscript,
 }) {
   const { t } = useTranslation('notes');
+  const { isNarrow } = useLayout();
   const { sections, status, language } = details.note;
   const section = sections[sectionIndex];
   const isDraft = status === 'draft';
@@ -27,10 +31,11 @@ export default function NoteSection({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, isNarrow && styles.wrapped]}>
         <Text
           role="heading"
           variant="subheading"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           style={[styles.heading, directionStyle]}
         >
           {section.heading}
@@ -58,7 +63,7 @@ export default function NoteSection({
           <LongTextField
             autoFocus
             aria-label={section.heading}
-            initialText={section.body}
+            initialText={editor.initialText}
             autosave={editor}
             inputStyle={directionStyle}
           />
@@ -95,7 +100,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.touchTarget,
   },
-  heading: { flex: 1, paddingVertical: spacing.sm },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  heading: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   headerButton: { marginRight: -spacing.md },
   block: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -3,9 +3,9 @@ import StatusPill from '@components/ui/StatusPill';
 import { getAdmissionDay } from '@utils/formatDate';
 import { formatClock } from '@utils/formatDuration';
 
-/** Names `source` by its day in a note of several encounters, and otherwise by its time. Without one, it reads as deleted. */
+/** Names `source` by its day in a note of several encounters, and otherwise by its time. */
 export default function SourcePill({ source, spansEncounters }) {
-  const { t } = useTranslation('notes');
+  const { t } = useTranslation('transcript');
 
   function getLabel({ segment, encounter }) {
     const day = getAdmissionDay(encounter);
@@ -13,17 +13,11 @@ export default function SourcePill({ source, spansEncounters }) {
       return t('common:admissionDay', { day });
     }
     return segment.source === 'typed'
-      ? t('transcript:segment.typed')
+      ? t('segment.typed')
       : formatClock(segment.startMs);
   }
 
-  return source ? (
+  return (
     <StatusPill tone="info" icon="format-quote-open" label={getLabel(source)} />
-  ) : (
-    <StatusPill
-      tone="warning"
-      icon="link-off"
-      label={t('sources.deletedTag')}
-    />
   );
 }

@@ -4,7 +4,7 @@ import Button from '@components/ui/Button';
 import Icon from '@components/ui/Icon';
 import Text from '@components/ui/Text';
 import { listSources } from '@notes/citations';
-import { createThemedStyles, radii, spacing } from '@theme';
+import { createThemedStyles, radii, spacing, useLayout } from '@theme';
 import SourceQuotes from './SourceQuotes';
 import StatementText from './StatementText';
 
@@ -19,7 +19,9 @@ export default function UnresolvedStatement({
 }) {
   const { t } = useTranslation('notes');
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const { text } = statement;
+  const buttonStyle = [styles.button, !isNarrow && styles.rowButton];
 
   return (
     <View style={styles.statement}>
@@ -34,14 +36,14 @@ export default function UnresolvedStatement({
         sources={listSources(statement, details)}
         onOpenTranscript={onOpenTranscript}
       />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isNarrow && styles.row]}>
         <Button
           variant="plain"
           size="compact"
           label={t('unresolved.dismiss')}
           aria-label={t('unresolved.dismissLabel', { text })}
           onPress={onDismiss}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           variant="plain"
@@ -49,7 +51,7 @@ export default function UnresolvedStatement({
           label={t('unresolved.add')}
           aria-label={t('unresolved.addLabel', { text })}
           onPress={onAdd}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </View>
@@ -65,11 +67,11 @@ const useStyles = createThemedStyles(colors => ({
   },
   header: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  rowButton: { flex: 1 },
   // The buttons have equal weight, so that neither reads as the safe default.
   button: {
-    flexGrow: 1,
-    minWidth: '45%',
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '@components/ui/Button';
 import Chip from '@components/ui/Chip';
 import Field from '@components/ui/Field';
 import { LANGUAGES } from '@constants/languages';
@@ -64,11 +63,9 @@ export default function SpokenLanguagesField({
           );
         })}
         {!isExpanded && (
-          <Button
-            variant="plain"
-            size="compact"
-            icon="chevron-down"
-            label={t('moreLanguages')}
+          <Chip
+            label={t('more')}
+            aria-label={t('moreLanguages')}
             onPress={() => setIsExpanded(true)}
           />
         )}

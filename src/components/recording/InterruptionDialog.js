@@ -7,8 +7,8 @@ import { useRecordingActions } from '@hooks/useRecordingActions';
 export default function InterruptionDialog({
   kind,
   encounterId,
-  onOpenRecording,
-  onOpenEncounter,
+  onResumed,
+  onStopped,
   onClose,
 }) {
   const { t } = useTranslation('recording');
@@ -16,11 +16,11 @@ export default function InterruptionDialog({
   const { resume, stop } = useRecordingActions({
     onResumed() {
       onClose();
-      onOpenRecording(encounterId);
+      onResumed(encounterId);
     },
     onStopped() {
       onClose();
-      onOpenEncounter(encounterId);
+      onStopped?.(encounterId);
     },
   });
   const disabled = resume.isPending || stop.isPending;

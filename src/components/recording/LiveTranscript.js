@@ -76,6 +76,7 @@ export default function LiveTranscript({ encounter }) {
         ListFooterComponent={
           <SpeechModelNotice
             languages={activeLanguage ? [activeLanguage] : []}
+            message={t('waitingForModel')}
           />
         }
         ListFooterComponentStyle={styles.footer}

@@ -27,14 +27,14 @@ export default function RecordingNotices({ onOpenRecording, onOpenEncounter }) {
     tables: [],
     queryFn: database => findRecoveredEncounterId(database, recorder),
   });
-  const navigationProps = { onOpenRecording, onOpenEncounter };
   const dismissNotice = () => recorder.dismissNotice();
 
   if (notice?.kind === 'interrupted') {
+    // No `onStopped`: an open Recording screen leaves for the encounter by itself.
     return (
       <InterruptionDialog
         {...notice}
-        {...navigationProps}
+        onResumed={onOpenRecording}
         onClose={dismissNotice}
       />
     );
@@ -65,7 +65,8 @@ export default function RecordingNotices({ onOpenRecording, onOpenEncounter }) {
       <InterruptionDialog
         kind="recovered"
         encounterId={recoveredEncounterId}
-        {...navigationProps}
+        onResumed={onOpenRecording}
+        onStopped={onOpenEncounter}
         onClose={() => setIsRecoveryClosed(true)}
       />
     );

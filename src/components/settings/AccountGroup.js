@@ -8,12 +8,14 @@ import { useConfirm } from '@hooks/useConfirm';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useRuntime } from '@hooks/useRuntime';
 import { useSignOut } from '@hooks/useSignOut';
+import { useSessionStore } from '@store/sessionStore';
 import { useTheme } from '@theme';
 
 export default function AccountGroup() {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
   const { account } = useRuntime();
+  const email = useSessionStore(state => state.user.email);
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const signOut = useSignOut();
@@ -33,7 +35,10 @@ export default function AccountGroup() {
 
   return (
     <>
-      <ListGroup title={t('group.account')}>
+      <ListGroup
+        title={t('group.account')}
+        footnote={t('signedInAs', { email })}
+      >
         <ListRow
           icon="logout"
           tone="danger"

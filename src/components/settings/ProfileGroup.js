@@ -13,11 +13,11 @@ export default function ProfileGroup({ onEdit }) {
   const rows = [
     {
       icon: 'account-outline',
-      label:
+      label: t('displayName'),
+      description:
         user.credential === 'other'
           ? user.displayName
           : `${user.displayName}, ${user.credential}`,
-      description: user.email,
     },
     {
       icon: SETTING_ICONS[user.defaultSetting],

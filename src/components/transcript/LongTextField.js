@@ -5,7 +5,7 @@ import TextField from '@components/ui/TextField';
 import { normalizeText } from '@utils/text';
 
 // A field of this height fits above the keyboard, and scrolls to its own cursor.
-const WINDOW_HEIGHT_FRACTION = 0.25;
+const WINDOW_HEIGHT_FRACTION = 0.22;
 
 /** A field for `useAutosave`. It reads `initialText` once, so a pull never changes what is being typed. */
 export default function LongTextField({

@@ -1,35 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Notice from '@components/ui/Notice';
 import StateView from '@components/ui/StateView';
-import { updateSegment } from '@database/segmentRepository';
-import { useDatabaseWrite } from '@hooks/useDatabaseWrite';
+import { useChangeSpeaker } from '@hooks/useChangeSpeaker';
+import { useScrollToSegment } from '@hooks/useScrollToSegment';
 import { spacing, useColumnStyle } from '@theme';
 import FailedChunkRow from './FailedChunkRow';
 import SegmentRow from './SegmentRow';
-
-// The target row stops this far down the list, so what was said before it shows.
-const SCROLL_VIEW_POSITION = 0.3;
-
-function updateSpeaker(database, segment, speaker) {
-  return updateSegment(database, segment.id, { speaker });
-}
-
-/** Scrolls once for each `target` object, as soon as `list` has loaded and `rows` has `target.segmentId`. */
-function useScrollToRow(list, rows, target) {
-  const index = rows.findIndex(({ id }) => id === target?.segmentId);
-  const canScroll = list !== null && index >= 0;
-  const scrollToRow = useEffectEvent(() =>
-    list.scrollToIndex({ index, viewPosition: SCROLL_VIEW_POSITION }),
-  );
-
-  useEffect(() => {
-    if (canScroll) {
-      scrollToRow();
-    }
-  }, [canScroll, target]);
-}
 
 /** Each of `rows` is a segment, or a chunk with `isFailedChunk`. */
 export default function TranscriptList({
@@ -42,11 +21,11 @@ export default function TranscriptList({
 }) {
   const { t } = useTranslation('transcript');
   const columnStyle = useColumnStyle();
-  const changeSpeaker = useDatabaseWrite(updateSpeaker);
+  const changeSpeaker = useChangeSpeaker();
   const listRef = useRef(null);
   const [loadedList, setLoadedList] = useState(null);
-  useScrollToRow(loadedList, rows, highlight);
-  useScrollToRow(loadedList, rows, addition);
+  useScrollToSegment(loadedList, rows, highlight);
+  useScrollToSegment(loadedList, rows, addition);
 
   const renderRow = ({ item }) => (
     <View style={columnStyle}>
@@ -73,6 +52,17 @@ export default function TranscriptList({
       onLoad={() => setLoadedList(listRef.current)}
       ListHeaderComponent={
         header && <View style={[columnStyle, styles.header]}>{header}</View>
+      }
+      ListFooterComponent={
+        encounter.status === 'transcribing' ? (
+          <View style={columnStyle}>
+            <Notice
+              icon="waveform"
+              title={t('status.transcribingTitle')}
+              message={t('status.transcribingMessage')}
+            />
+          </View>
+        ) : null
       }
       ListEmptyComponent={
         encounter.status === 'ready' ? (

@@ -1,6 +1,7 @@
 import { Animated, Pressable, StyleSheet } from 'react-native';
 import { useAndroidBack } from '@hooks/useAndroidBack';
 import { useEntranceStyle } from '@hooks/useEntranceStyle';
+import { useIsLocked } from '@hooks/useIsLocked';
 import { createThemedStyles } from '@theme';
 import SafeFrame from './SafeFrame';
 
@@ -8,7 +9,8 @@ import SafeFrame from './SafeFrame';
 export default function Backdrop({ onDismiss, style, children }) {
   const styles = useStyles();
   const { opacity, transform } = useEntranceStyle();
-  const handleDismiss = () => onDismiss?.();
+  const isLocked = useIsLocked();
+  const handleDismiss = () => !isLocked && onDismiss?.();
   useAndroidBack(handleDismiss);
 
   return (

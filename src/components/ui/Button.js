@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radii, sizes, spacing, useTheme } from '@theme';
+import { radii, sizes, spacing, useLayout, useTheme } from '@theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -25,6 +25,7 @@ export default function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const { foreground, background } = variantColors[variant];
 
   return (
@@ -42,7 +43,9 @@ export default function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isLoading && !isNarrow && (
+        <Icon name={icon} size={20} color={foreground} />
+      )}
       <Text
         variant={textVariants[size]}
         color={foreground}

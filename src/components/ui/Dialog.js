@@ -16,18 +16,22 @@ export default function Dialog({ title, message, actions, onDismiss }) {
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          style={styles.textArea}
+          contentContainerStyle={styles.text}
         >
           <Text role="heading" variant="heading">
             {title}
           </Text>
           {message ? <Text color="textMuted">{message}</Text> : null}
-          <View style={styles.actions}>
-            {actions.map(action => (
-              <Button key={action.label} {...action} />
-            ))}
-          </View>
+        </ScrollView>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.actions}
+        >
+          {actions.map(action => (
+            <Button key={action.label} {...action} />
+          ))}
         </ScrollView>
       </View>
     </Backdrop>,
@@ -50,6 +54,13 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  actions: { gap: spacing.sm, marginTop: spacing.lg },
+  // When the dialog does not fit, the text shrinks and scrolls before the actions do.
+  textArea: { flexShrink: 1000, minHeight: 72 },
+  text: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xl,
+  },
 }));

@@ -17,10 +17,16 @@ export default function ListRow({
   ...containerProps
 }) {
   const { isNarrow } = useLayout();
-  const Container = containerProps.onPress ? Touchable : View;
+  const isButton = Boolean(containerProps.onPress);
+  const Container = isButton ? Touchable : View;
+  const spokenText = description ? `${label}, ${description}` : label;
 
   return (
-    <Container style={styles.row} {...containerProps}>
+    <Container
+      aria-label={isButton ? spokenText : undefined}
+      style={styles.row}
+      {...containerProps}
+    >
       {icon && !isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <Text
@@ -30,7 +36,7 @@ export default function ListRow({
           {label}
         </Text>
         {description ? (
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" align="left">
             {description}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@hooks/useAnnouncement';
-import { radii, sizes, spacing, tones, useTheme } from '@theme';
+import { radii, sizes, spacing, tones, useLayout, useTheme } from '@theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -24,6 +24,7 @@ export default function Notice({
   children,
 }) {
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const { foreground, background } = tones[tone];
   const isError = tone === 'danger';
   useAnnouncement(isError ? message : null);
@@ -32,7 +33,7 @@ export default function Notice({
     <View
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      {!isNarrow && <Icon name={icon} size={20} color={foreground} />}
       <View style={styles.content}>
         {title ? (
           <Text variant="smallStrong" color={foreground}>

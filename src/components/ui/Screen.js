@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsHeaderHidden } from '@hooks/useIsHeaderHidden';
 import { createThemedStyles, spacing, useColumnStyle } from '@theme';
 import FormScrollView from './FormScrollView';
 import ScreenHeader from './ScreenHeader';
@@ -23,11 +24,12 @@ export default function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const columnStyle = useColumnStyle(width);
+  const isHeaderHidden = useIsHeaderHidden();
   const paddingBottom = spacing.xxl + (footer ? 0 : insets.bottom);
 
   return (
     <View style={styles.screen}>
-      {title || onBack ? (
+      {(title || onBack) && !isHeaderHidden ? (
         <ScreenHeader
           title={title}
           subtitle={subtitle}

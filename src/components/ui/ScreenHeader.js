@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, useColumnStyle } from '@theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing, useColumnStyle } from '@theme';
 import IconButton from './IconButton';
 import Text from './Text';
-
-// The header does not scroll, so its text scales less than the content's, as in the system's bars.
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export default function ScreenHeader({
   title,

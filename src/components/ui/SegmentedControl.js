@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing } from '@theme';
+import { createThemedStyles, radii, sizes, spacing, useLayout } from '@theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -13,9 +13,14 @@ export default function SegmentedControl({
   style,
 }) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isNarrow && styles.row, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'textMuted';
@@ -46,11 +51,10 @@ export default function SegmentedControl({
 
 const useStyles = createThemedStyles(colors => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   content: {
     flexGrow: 1,

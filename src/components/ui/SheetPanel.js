@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '@theme';
+import { useIsHeaderHidden } from '@hooks/useIsHeaderHidden';
+import {
+  createThemedStyles,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+} from '@theme';
 import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -16,6 +22,7 @@ export default function SheetPanel({
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isHeaderHidden = useIsHeaderHidden();
 
   return (
     <View
@@ -26,22 +33,25 @@ export default function SheetPanel({
         isCentered ? styles.centered : { paddingBottom: insets.bottom },
       ]}
     >
-      <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="subheading"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <IconButton
-          icon="close"
-          color="textMuted"
-          label={t('close')}
-          onPress={() => onClose()}
-        />
-      </View>
+      {!isHeaderHidden && (
+        <View style={styles.header}>
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('close')}
+            onPress={() => onClose()}
+          />
+        </View>
+      )}
       <FormScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
@@ -58,12 +68,12 @@ const useStyles = createThemedStyles(colors => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 560,
-    marginTop: spacing.xxl,
+    marginTop: spacing.xxxl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  centered: { marginBottom: spacing.xxl, borderRadius: radii.sheet },
+  centered: { marginBottom: spacing.xxxl, borderRadius: radii.sheet },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useIsLocked } from '@hooks/useIsLocked';
 import { MAX_FONT_SCALE, sizes, spacing, textStyles, useTheme } from '@theme';
 import Field from './Field';
 import Icon from './Icon';
@@ -12,6 +13,7 @@ export default function TextField({
   error,
   icon,
   trailing,
+  editable = true,
   onFocus,
   onBlur,
   style,
@@ -20,6 +22,7 @@ export default function TextField({
 }) {
   const getBoxStyle = useInputBoxStyle();
   const { colors } = useTheme();
+  const isLocked = useIsLocked();
   const [isFocused, setIsFocused] = useState(false);
 
   const handleFocus = event => {
@@ -55,6 +58,7 @@ export default function TextField({
             inputProps.multiline && styles.multiline,
             inputStyle,
           ]}
+          editable={editable && !isLocked}
           {...inputProps}
         />
         {trailing}
