@@ -57,7 +57,7 @@ func TestRateLimitsHoldWhileRedisIsDown(t *testing.T) {
 	t.Parallel()
 	server := startServerWithoutRedis(t)
 
-	exhaustCodeLimit(server, leeEmail)
+	exhaustCodeLimit(server)
 
 	requireRateLimited(t, server.RequestCode(leeEmail))
 }

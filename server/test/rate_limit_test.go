@@ -47,7 +47,7 @@ func TestRetryAfterIsTheTimeUntilTheWindowEnds(t *testing.T) {
 	startServerAt := func(now time.Time) *Server {
 		return deployment.StartServer(func(options *wiring.Options) { options.GetNow = func() time.Time { return now } })
 	}
-	exhaustCodeLimit(startServerAt(BaseTime), leeEmail)
+	exhaustCodeLimit(startServerAt(BaseTime))
 
 	response := startServerAt(BaseTime.Add(14 * time.Minute)).RequestCode(leeEmail)
 
