@@ -19,3 +19,4 @@ CREATE TABLE draft_requests (
     FOREIGN KEY (user_id, encounter_id) REFERENCES encounters ON DELETE CASCADE
 );
 CREATE INDEX draft_requests_by_encounter ON draft_requests (user_id, encounter_id);
+CREATE INDEX unfinished_draft_requests ON draft_requests (lease_expires_at) WHERE NOT is_finished;

@@ -7,6 +7,7 @@ import (
 	"io"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -21,9 +22,10 @@ type Client struct {
 	Token string
 	User  openapi.User
 
-	t       testing.TB
-	baseURL string
-	header  http.Header
+	t               testing.TB
+	baseURL         string
+	header          http.Header
+	retriesAfter503 bool
 }
 
 // NewClient returns a client with no token.
@@ -72,6 +74,13 @@ func (c Client) WithHeader(name, value string) Client {
 	return c
 }
 
+// WithRetries returns a client whose Send repeats a request that gets 503, as the app does.
+// After an outage, each pooled connection that it broke can fail one request.
+func (c Client) WithRetries() Client {
+	c.retriesAfter503 = true
+	return c
+}
+
 // Get sends a GET request.
 func (c Client) Get(path string) Response {
 	c.t.Helper()
@@ -99,9 +108,16 @@ func (c Client) Delete(path string) Response {
 // Send is TrySend that fails the test on an error.
 func (c Client) Send(method, path string, body any) Response {
 	c.t.Helper()
-	response, err := c.TrySend(c.t.Context(), method, path, body)
-	require.NoError(c.t, err)
-	return response
+	ctx, cancel := context.WithTimeout(c.t.Context(), WaitTimeout)
+	defer cancel()
+	for {
+		response, err := c.TrySend(ctx, method, path, body)
+		require.NoError(c.t, err)
+		if !c.retriesAfter503 || response.Status != http.StatusServiceUnavailable {
+			return response
+		}
+		time.Sleep(PollInterval)
+	}
 }
 
 // TrySend sends a []byte body as it is, and any other as JSON. It fails when there is no

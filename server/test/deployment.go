@@ -45,14 +45,19 @@ func NewDeployment(t testing.TB) *Deployment {
 	database, err := localservices.CreateTemporaryDatabase(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Drop()) })
+	return NewDeploymentOn(t, database.URL, localservices.GetRedisURL())
+}
 
-	pool, err := postgres.Connect(t.Context(), database.URL)
+// NewDeploymentOn is NewDeployment for a test that starts its own PostgreSQL and Redis.
+func NewDeploymentOn(t testing.TB, databaseURL, redisURL string) *Deployment {
+	t.Helper()
+	pool, err := postgres.Connect(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 
 	return &Deployment{
-		DatabaseURL: database.URL,
-		RedisURL:    localservices.GetRedisURL(),
+		DatabaseURL: databaseURL,
+		RedisURL:    redisURL,
 		Pool:        pool,
 		Inbox:       smtptest.StartInbox(t),
 		Clock:       &Clock{},

@@ -16,9 +16,7 @@ var lisinoprilStatement = llmtest.Statement{
 	SectionKey: "recommendation", Citations: []int{1}, Text: "Continued: lisinopril 10 mg daily.",
 }
 
-func startProcessWithModel(t *testing.T, endpoint *llmtest.Endpoint) *Process {
-	t.Helper()
-	deployment := NewDeployment(t)
+func startProcessWithModel(deployment *Deployment, endpoint *llmtest.Endpoint) *Process {
 	environment := deployment.BuildEnvironment()
 	environment["LLM_BASE_URL"] = endpoint.BaseURL
 	return deployment.StartProcess(environment)
@@ -26,7 +24,7 @@ func startProcessWithModel(t *testing.T, endpoint *llmtest.Endpoint) *Process {
 
 func TestCommandDraftsThroughAChatCompletionsEndpoint(t *testing.T) {
 	t.Parallel()
-	process := startProcessWithModel(t, llmtest.StartEndpoint(t, llmtest.DraftStatements(lisinoprilStatement)))
+	process := startProcessWithModel(NewDeployment(t), llmtest.StartEndpoint(t, llmtest.DraftStatements(lisinoprilStatement)))
 
 	note := signInWithTranscript(process.Server).draftNote(buildDraftRequest("r1"))
 

@@ -11,10 +11,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"windrow/server/internal/domain"
-	"windrow/server/internal/openapi"
 	"windrow/server/internal/postgres"
 	"windrow/server/internal/queue"
-	"windrow/server/internal/wiring"
 )
 
 // pausedQueue holds a deployment's tasks in Redis, where no worker takes them.
@@ -69,13 +67,6 @@ func (f draftFixture) startQueuedDraft(t *testing.T) (paused pausedQueue, waitFo
 	return paused, waitForReply
 }
 
-func startFixtureWithRedisProxy(t *testing.T) (draftFixture, *Proxy) {
-	t.Helper()
-	deployment := NewDeployment(t)
-	redisProxy := deployment.StartRedisProxy()
-	return startDraftFixtureIn(deployment, func(options *wiring.Options) { options.RedisURL = redisProxy.URL }), redisProxy
-}
-
 func TestDraftTaskHoldsOnlyIDs(t *testing.T) {
 	t.Parallel()
 	fixture := startDraftFixture(t)
@@ -106,42 +97,4 @@ func TestRequestIDStaysUsableWhenTheTranscriptBecomesTooShortInTheQueue(t *testi
 	fixture.client.UploadSegment(BuildSegment("e1", 2))
 
 	RequireStatus(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusOK)
-}
-
-func TestDraftReturns503OnlyWhileRedisIsDown(t *testing.T) {
-	t.Parallel()
-	fixture, redisProxy := startFixtureWithRedisProxy(t)
-
-	redisProxy.StartOutage()
-	RequireError(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusServiceUnavailable, domain.CodeQueueUnavailable)
-
-	redisProxy.EndOutage()
-	RequireStatus(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusOK)
-}
-
-func TestRunningJobFinishesWhileRedisIsDown(t *testing.T) {
-	t.Parallel()
-	fixture, redisProxy := startFixtureWithRedisProxy(t)
-	finishDraft := fixture.startBlockedDraft(buildDraftRequest("r1"))
-
-	redisProxy.StartOutage()
-	defer redisProxy.EndOutage()
-
-	RequireStatus(t, finishDraft(), http.StatusOK)
-}
-
-func TestDraftRunOnOneInstanceReachesTheRequestOnAnotherAndBothSockets(t *testing.T) {
-	t.Parallel()
-	fixture := startDraftFixture(t, disableDraftPolling)
-	finishDraft := fixture.startBlockedDraft(buildDraftRequest("r1"))
-	otherClient := fixture.client.WithServer(fixture.server.StartServer(disableDraftPolling))
-	waitForOtherReply := otherClient.startDraft(buildDraftRequest("r1"))
-	sockets := []*Socket{fixture.client.OpenSocket(), otherClient.OpenSocket()}
-
-	note := Decode[openapi.Note](t, finishDraft())
-
-	assert.Equal(t, note, Decode[openapi.Note](t, waitForOtherReply()))
-	for _, socket := range sockets {
-		assert.Equal(t, fixture.client.GetCursor(), socket.WaitForCursorAfter(socket.InitialCursor))
-	}
 }

@@ -33,9 +33,12 @@ func startDraftFixtureIn(deployment *Deployment, overrides ...func(*wiring.Optio
 	return draftFixture{server: server, client: signInWithTranscript(server), drafter: drafter}
 }
 
-// signInWithTranscript stores encounter e1 with exactly 20 words.
 func signInWithTranscript(server *Server) Client {
-	client := server.SignIn(leeEmail)
+	return uploadTranscript(server.SignIn(leeEmail))
+}
+
+// uploadTranscript stores encounter e1 with exactly 20 words.
+func uploadTranscript(client Client) Client {
 	client.UploadEncounter(BuildEncounter("e1"))
 	client.UploadSegments(BuildSegments("e1", 2)...)
 	return client

@@ -42,6 +42,13 @@ func NewServerCommand(t testing.TB, environment map[string]string, args ...strin
 	return command
 }
 
+// RunCommand fails the test, showing the output, unless command exits with 0.
+func RunCommand(t testing.TB, command *exec.Cmd) {
+	t.Helper()
+	output, err := command.CombinedOutput()
+	require.NoError(t, err, "output of %s:\n%s", command.Path, output)
+}
+
 // BuildEnvironment returns the variables that cmd/server requires. Nothing listens at its LLM_BASE_URL.
 func (d *Deployment) BuildEnvironment() map[string]string {
 	return map[string]string{

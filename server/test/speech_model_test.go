@@ -29,9 +29,8 @@ func signInWithSpeechModel(t *testing.T) Client {
 	for _, fileName := range []string{"model.onnx", "tokens.txt", "README.md"} {
 		require.NoError(t, os.WriteFile(filepath.Join(sourceDirectory, fileName), []byte(speechModelContent), 0o600))
 	}
-	output, err := NewServerCommand(t, map[string]string{"SPEECH_MODEL_STORE": storeDirectory},
-		"import-speech-model", "-id", "tiny", "-type", "nemo_ctc", "-languages", "en,es", sourceDirectory).CombinedOutput()
-	require.NoError(t, err, "%s", output)
+	RunCommand(t, NewServerCommand(t, map[string]string{"SPEECH_MODEL_STORE": storeDirectory},
+		"import-speech-model", "-id", "tiny", "-type", "nemo_ctc", "-languages", "en,es", sourceDirectory))
 
 	catalog, err := speechmodel.OpenCatalog(t.Context(), storeDirectory)
 	require.NoError(t, err)

@@ -18,6 +18,8 @@ type Store interface {
 	CreateDraftJob(ctx context.Context, request domain.DraftRequest) error
 	// FindDraftJob returns nil when key does not exist.
 	FindDraftJob(ctx context.Context, key domain.DraftRequestKey) (*domain.DraftJob, error)
+	// ListUnleasedDraftJobs returns up to maxCount unfinished jobs that no worker holds.
+	ListUnleasedDraftJobs(ctx context.Context, maxCount int) ([]domain.DraftRequestKey, error)
 	// ClaimDraftJob returns nil when the job is absent, finished or leased.
 	ClaimDraftJob(ctx context.Context, key domain.DraftRequestKey, lease time.Duration) (*domain.DraftJob, error)
 	RenewDraftLease(ctx context.Context, job domain.DraftJob, lease time.Duration) (isHeld bool, err error)
@@ -28,7 +30,7 @@ type Store interface {
 	DeleteDraftJob(ctx context.Context, job domain.DraftJob) error
 }
 
-// Queue carries jobs, and the news that one has ended, between instances.
+// Queue carries jobs, and the notification that one has ended, between instances.
 type Queue interface {
 	// EnqueueJob is repeatable. It fails with CodeQueueUnavailable.
 	EnqueueJob(ctx context.Context, key domain.DraftRequestKey) error
@@ -47,14 +49,17 @@ type Timeouts struct {
 	Lease time.Duration
 	// PollInterval is how often a waiting request checks that its job is still queued or leased.
 	PollInterval time.Duration
+	// RecoveryInterval is how often an instance makes the same check for all jobs.
+	RecoveryInterval time.Duration
 }
 
 // DefaultTimeouts replies shortly before the app's own timeout of 60 s.
 var DefaultTimeouts = Timeouts{
-	Reply:        57 * time.Second,
-	Job:          30 * time.Minute,
-	Lease:        6 * time.Second,
-	PollInterval: time.Second,
+	Reply:            57 * time.Second,
+	Job:              30 * time.Minute,
+	Lease:            6 * time.Second,
+	PollInterval:     time.Second,
+	RecoveryInterval: 2 * time.Second,
 }
 
 // Service accepts draft requests and runs their jobs. It holds no state, so a

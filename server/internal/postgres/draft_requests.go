@@ -52,6 +52,13 @@ func (s *Store) FindDraftJob(ctx context.Context, key domain.DraftRequestKey) (*
 	return job, translateError(err)
 }
 
+// ListUnleasedDraftJobs returns up to maxCount unfinished jobs, of any user, that no worker holds.
+func (s *Store) ListUnleasedDraftJobs(ctx context.Context, maxCount int) ([]domain.DraftRequestKey, error) {
+	keys, err := queryRows(ctx, s.pool, pgx.RowToStructByPos[domain.DraftRequestKey],
+		`SELECT user_id, id FROM draft_requests WHERE NOT is_finished AND lease_expires_at <= now() LIMIT $1`, maxCount)
+	return keys, translateError(err)
+}
+
 // ClaimDraftJob leases the job to the caller. It returns nil when the job is absent, finished or leased.
 func (s *Store) ClaimDraftJob(ctx context.Context, key domain.DraftRequestKey, lease time.Duration) (*domain.DraftJob, error) {
 	job, err := queryOptionalRow(ctx, s.pool, scanDraftJob, `

@@ -13,8 +13,9 @@ import (
 )
 
 const (
-	// concurrency does not follow the CPU count, because a job mostly waits for the model.
-	concurrency = 16
+	// WorkerCount is how many jobs an instance runs at once. It does not follow the CPU
+	// count, because a job mostly waits for the model.
+	WorkerCount = 16
 	// taskCheckInterval is asynq's polling period. Its default of 1 s would be added to every draft.
 	taskCheckInterval = 20 * time.Millisecond
 )
@@ -22,7 +23,7 @@ const (
 // RunWorker calls runJob for each task until ctx ends, which also interrupts the running jobs.
 func (q *Queue) RunWorker(ctx context.Context, runJob func(context.Context, domain.DraftRequestKey) error) {
 	server := asynq.NewServerFromRedisClient(q.redisClient, asynq.Config{
-		Concurrency:       concurrency,
+		Concurrency:       WorkerCount,
 		Queues:            map[string]int{q.name: 1},
 		TaskCheckInterval: taskCheckInterval,
 		Logger:            asynqLogger{q.logger},

@@ -123,6 +123,7 @@ func (s *Server) assembleParts(ctx context.Context, options Options) error {
 
 	s.backgroundLoops = []func(ctx context.Context){
 		authService.RunCleanup,
+		draftService.RunRecovery,
 		func(ctx context.Context) { bus.Run(ctx, options.EventPollInterval) },
 		func(ctx context.Context) { draftQueue.RunWorker(ctx, draftService.RunJob) },
 	}

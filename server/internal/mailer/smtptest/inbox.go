@@ -6,6 +6,7 @@ import (
 	"net"
 	"net/mail"
 	"regexp"
+	"strconv"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -34,6 +35,9 @@ type Inbox struct {
 	Config config.SMTP
 
 	t         testing.TB
+	tlsConfig *tls.Config
+	server    *smtp.Server
+	listener  net.Listener
 	isFailing atomic.Bool
 	mutex     sync.Mutex
 	messages  []Message
@@ -47,31 +51,41 @@ func StartInbox(t testing.TB) *Inbox {
 // StartTLSInbox is StartInbox for any value of SMTP_TLS.
 func StartTLSInbox(t testing.TB, tlsMode string, tlsConfig *tls.Config) *Inbox {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	inbox := &Inbox{t: t, Config: config.SMTP{
-		Host: "127.0.0.1",
-		Port: listener.Addr().(*net.TCPAddr).Port,
-		TLS:  tlsMode,
-		From: "Windrow <windrow@example.org>",
-	}}
-	if tlsMode == config.SMTPImplicitTLS {
-		listener = tls.NewListener(listener, tlsConfig)
+	inbox := &Inbox{
+		Config:    config.SMTP{Host: "127.0.0.1", TLS: tlsMode, From: "Windrow <windrow@example.org>"},
+		t:         t,
+		tlsConfig: tlsConfig,
+	}
+	inbox.Start()
+	t.Cleanup(inbox.Stop)
+	return inbox
+}
+
+// Start listens on a free port the first time, and on the same port after Stop.
+func (i *Inbox) Start() {
+	i.t.Helper()
+	listener, err := net.Listen("tcp", net.JoinHostPort(i.Config.Host, strconv.Itoa(i.Config.Port)))
+	require.NoError(i.t, err)
+	i.Config.Port = listener.Addr().(*net.TCPAddr).Port
+	if i.Config.TLS == config.SMTPImplicitTLS {
+		listener = tls.NewListener(listener, i.tlsConfig)
 	}
 
 	server := smtp.NewServer(smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) {
 		_, isEncrypted := conn.TLSConnectionState()
-		return &session{inbox: inbox, message: Message{IsEncrypted: isEncrypted}}, nil
+		return &session{inbox: i, message: Message{IsEncrypted: isEncrypted}}, nil
 	}))
-	server.TLSConfig = tlsConfig
+	server.TLSConfig = i.tlsConfig
 	server.AllowInsecureAuth = true
 	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() {
-		_ = server.Close()
-		// server.Close misses a listener that Serve has not registered yet.
-		_ = listener.Close()
-	})
-	return inbox
+	i.server, i.listener = server, listener
+}
+
+// Stop closes the port and keeps the delivered messages.
+func (i *Inbox) Stop() {
+	_ = i.server.Close()
+	// server.Close misses a listener that Serve has not registered yet.
+	_ = i.listener.Close()
 }
 
 // SetFailing makes the server refuse each message with a reply that quotes its recipient and code.
