@@ -643,6 +643,12 @@ components:
           items: { $ref: '#/components/schemas/Deletion' }
         cursor: { type: string }
         hasMore: { type: boolean }
+        isReset:
+          type: boolean
+          description: |
+            True when `since` predates a restore from backup, and otherwise absent.
+            The page then starts from the beginning. The server may have lost
+            changes that it acknowledged, so the device should upload all of its rows.
     CursorEvent:
       type: object
       required: [cursor]

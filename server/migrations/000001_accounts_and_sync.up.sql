@@ -1,4 +1,5 @@
--- Its one row prefixes this database's Redis keys, so that deployments can share a Redis.
+-- Its one id is in this database's Redis keys, so that deployments can share a Redis, and in
+-- its cursors, so that a restore from backup can invalidate them.
 CREATE TABLE deployment (
     id text PRIMARY KEY DEFAULT gen_random_uuid()::text
 );

@@ -45,6 +45,7 @@ func TestVersion1RowsReadBackWholeAfterMigrating(t *testing.T) {
 
 	client := signInAfterUpgradeFromVersion1(t)
 
+	expectedPage.Cursor = client.OpenSocket().InitialCursor
 	assert.Equal(t, expectedPage, client.PullPage(""))
 }
 

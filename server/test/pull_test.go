@@ -117,17 +117,14 @@ func TestPullsDuringConcurrentUploadsMissNoRow(t *testing.T) {
 	assert.ElementsMatch(t, segments, collectSegments(pages))
 }
 
-func TestCursorAheadOfARestoredDatabaseRestartsThePull(t *testing.T) {
+func TestPullIsNotResetWithoutARestore(t *testing.T) {
 	t.Parallel()
-	server := StartServer(t)
-	client := server.SignIn(leeEmail)
-	restored := client.UploadEncounter(BuildEncounter("e1"))
-	client.UploadEncounter(BuildEncounter("e2"))
+	client := signInToNewServer(t)
 	cursor := client.GetCursor()
+	client.UploadEncounter(BuildEncounter("e1"))
 
-	server.ExecuteSQL(`DELETE FROM encounters WHERE revision > 1; UPDATE users SET revision = 1`)
-
-	assert.Equal(t, []openapi.Encounter{restored}, client.PullPage(cursor).Encounters)
+	assert.Nil(t, client.PullPage("").IsReset)
+	assert.Nil(t, client.PullPage(cursor).IsReset)
 }
 
 func TestPullRejectsAMalformedCursor(t *testing.T) {

@@ -34,8 +34,10 @@ func runCommand(args []string) error {
 		return runServer(ctx)
 	case args[0] == "import-speech-model":
 		return importSpeechModel(ctx, args[1:], os.Stdout)
+	case args[0] == "finish-restore":
+		return finishRestore(ctx, args[1:], os.Stdout)
 	default:
-		return fmt.Errorf("unknown command %q\nusage: server [import-speech-model]", args[0])
+		return fmt.Errorf("unknown command %q\nusage: server [import-speech-model | finish-restore]", args[0])
 	}
 }
 

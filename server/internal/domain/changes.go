@@ -22,9 +22,11 @@ type ChangePage struct {
 	Segments   []TranscriptSegment
 	Notes      []Note
 	Tombstones []Tombstone
-	// LastRevision is the end of the range, inclusive.
-	LastRevision int64
-	HasMore      bool
+	// Cursor is the end of the range, inclusive.
+	Cursor  Cursor
+	HasMore bool
+	// IsReset means that the requested cursor predates a restore, so the range starts at the beginning.
+	IsReset bool
 }
 
 // NewDeletedError returns the error for a write to a row that has a tombstone.

@@ -18,9 +18,10 @@ func getValueOrZero[T any](pointer *T) T {
 	return *pointer
 }
 
-// omitEmptyString fills an optional field of a reply.
-func omitEmptyString(value string) *string {
-	if value == "" {
+// omitZeroValue fills an optional field of a reply.
+func omitZeroValue[T comparable](value T) *T {
+	var zero T
+	if value == zero {
 		return nil
 	}
 	return &value

@@ -46,13 +46,11 @@ func toDomainDraftRequest(userID string, body openapi.DraftRequest) (domain.Draf
 		EncounterID:     body.EncounterID,
 		NoteType:        string(body.Type),
 		Language:        body.Language,
+		TimeZone:        getValueOrZero(body.TimeZone),
 		BaseUpdatedAt:   body.BaseUpdatedAt,
 	}
 	if body.RequestID != nil {
 		request.RequestID = *body.RequestID
-	}
-	if body.TimeZone != nil {
-		request.TimeZone = *body.TimeZone
 	}
 	err := request.Normalize()
 	return request, err

@@ -26,12 +26,13 @@ const (
 
 // EventHandler serves the WebSocket on which a device learns that its cursor moved.
 type EventHandler struct {
-	hub *events.Hub
+	hub         *events.Hub
+	buildCursor func(revision int64) domain.Cursor
 }
 
 // NewEventHandler returns an EventHandler on hub.
-func NewEventHandler(hub *events.Hub) *EventHandler {
-	return &EventHandler{hub: hub}
+func NewEventHandler(hub *events.Hub, buildCursor func(revision int64) domain.Cursor) *EventHandler {
+	return &EventHandler{hub: hub, buildCursor: buildCursor}
 }
 
 // StreamEvents handles GET /events. Its goroutine is the socket's only writer.
@@ -54,7 +55,7 @@ func (h *EventHandler) StreamEvents(c *gin.Context) {
 		defer close(disconnected)
 		readUntilDisconnected(socket)
 	}()
-	writeEvents(socket, subscription, disconnected)
+	h.writeEvents(socket, subscription, disconnected)
 }
 
 // upgradeConnection returns nil when the handshake failed and has been answered.
@@ -91,7 +92,7 @@ func readUntilDisconnected(socket *websocket.Conn) {
 	}
 }
 
-func writeEvents(socket *websocket.Conn, subscription *events.Subscription, disconnected <-chan struct{}) {
+func (h *EventHandler) writeEvents(socket *websocket.Conn, subscription *events.Subscription, disconnected <-chan struct{}) {
 	pingTicks := time.Tick(pingInterval)
 	var err error
 	for err == nil {
@@ -99,7 +100,7 @@ func writeEvents(socket *websocket.Conn, subscription *events.Subscription, disc
 		case revision := <-subscription.Revisions():
 			err = errors.Join(
 				socket.SetWriteDeadline(getWriteDeadline()),
-				socket.WriteJSON(openapi.CursorEvent{Cursor: formatCursor(revision)}),
+				socket.WriteJSON(openapi.CursorEvent{Cursor: h.buildCursor(revision).String()}),
 			)
 		case <-pingTicks:
 			err = socket.WriteControl(websocket.PingMessage, nil, getWriteDeadline())

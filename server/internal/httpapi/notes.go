@@ -101,8 +101,8 @@ func toAPIStatements(statements []domain.Statement) *[]openapi.Statement {
 		return openapi.Statement{
 			Text:       statement.Text,
 			SegmentIds: toAPIIDs(statement.SegmentIDs),
-			ReviewText: omitEmptyString(statement.ReviewText),
-			Reason:     omitEmptyString(statement.Reason),
+			ReviewText: omitZeroValue(statement.ReviewText),
+			Reason:     omitZeroValue(statement.Reason),
 		}
 	}))
 }

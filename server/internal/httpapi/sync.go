@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"strconv"
 
 	"github.com/gin-gonic/gin"
 
@@ -18,7 +17,7 @@ type SyncStore interface {
 	) (domain.SegmentBatchResult, error)
 	UpsertNote(ctx context.Context, userID string, note domain.Note) (domain.Note, error)
 	DeleteRow(ctx context.Context, userID string, entity domain.Entity, id string) error
-	ListChanges(ctx context.Context, userID string, sinceRevision int64) (domain.ChangePage, error)
+	ListChanges(ctx context.Context, userID string, since domain.Cursor) (domain.ChangePage, error)
 }
 
 // SyncHandler serves the uploads and deletions of encounters, segments and notes, and the pull.
@@ -33,32 +32,17 @@ func NewSyncHandler(store SyncStore) *SyncHandler {
 
 // PullChanges handles GET /sync.
 func (h *SyncHandler) PullChanges(c *gin.Context, params openapi.PullChangesParams) {
-	sinceRevision, err := parseCursor(getValueOrZero(params.Since))
+	since, err := domain.ParseCursor(getValueOrZero(params.Since))
 	if err != nil {
 		abortWithError(c, err)
 		return
 	}
-	page, err := h.store.ListChanges(c.Request.Context(), getUserID(c), sinceRevision)
+	page, err := h.store.ListChanges(c.Request.Context(), getUserID(c), since)
 	replyWithJSON(c, toAPISyncPage(page), err)
 }
 
 func (h *SyncHandler) deleteRow(c *gin.Context, entity domain.Entity, id string) {
 	replyWithNoContent(c, h.store.DeleteRow(c.Request.Context(), getUserID(c), entity, id))
-}
-
-func formatCursor(revision int64) string {
-	return strconv.FormatInt(revision, 10)
-}
-
-func parseCursor(cursor string) (revision int64, err error) {
-	if cursor == "" {
-		return 0, nil
-	}
-	revision, err = strconv.ParseInt(cursor, 10, 64)
-	if err != nil || revision < 0 {
-		return 0, domain.Errorf(domain.CodeInvalidRequest, "since is not a cursor from this server")
-	}
-	return revision, nil
 }
 
 func toAPISyncPage(page domain.ChangePage) openapi.SyncPage {
@@ -67,8 +51,9 @@ func toAPISyncPage(page domain.ChangePage) openapi.SyncPage {
 		Segments:   mapSlice(page.Segments, toAPISegment),
 		Notes:      mapSlice(page.Notes, toAPINote),
 		Deletions:  mapSlice(page.Tombstones, toAPIDeletion),
-		Cursor:     formatCursor(page.LastRevision),
+		Cursor:     page.Cursor.String(),
 		HasMore:    page.HasMore,
+		IsReset:    omitZeroValue(page.IsReset),
 	}
 }
 

@@ -34,8 +34,8 @@ type changeSize struct {
 	SizeBytes int
 }
 
-// ListChanges returns the first page of userID's changes after sinceRevision.
-func (s *Store) ListChanges(ctx context.Context, userID string, sinceRevision int64) (domain.ChangePage, error) {
+// ListChanges returns the first page of userID's changes after since.
+func (s *Store) ListChanges(ctx context.Context, userID string, since domain.Cursor) (domain.ChangePage, error) {
 	userRevision, err := queryOptionalRow(ctx, s.pool, pgx.RowTo[int64], `SELECT revision FROM users WHERE id = $1`, userID)
 	if err != nil {
 		return domain.ChangePage{}, translateError(err)
@@ -43,11 +43,11 @@ func (s *Store) ListChanges(ctx context.Context, userID string, sinceRevision in
 	if userRevision == nil {
 		return domain.ChangePage{}, domain.ErrAccountDeleted
 	}
-	if sinceRevision == *userRevision {
-		return domain.ChangePage{LastRevision: sinceRevision}, nil
+	if since == s.BuildCursor(*userRevision) {
+		return domain.ChangePage{Cursor: since}, nil
 	}
-	if sinceRevision > *userRevision {
-		// The database was restored from a backup, so revisions that the device has seen are being reused.
+	sinceRevision, isReset := since.Revision, s.predatesRestore(since, *userRevision)
+	if isReset {
 		sinceRevision = 0
 	}
 
@@ -57,7 +57,18 @@ func (s *Store) ListChanges(ctx context.Context, userID string, sinceRevision in
 		return domain.ChangePage{}, translateError(err)
 	}
 	page, err := s.readPage(ctx, userID, sinceRevision, findPageEnd(sizes, *userRevision))
+	page.IsReset = isReset
 	return page, translateError(err)
+}
+
+// BuildCursor returns the cursor of a device that has every change up to revision.
+func (s *Store) BuildCursor(revision int64) domain.Cursor {
+	return domain.Cursor{Revision: revision, DeploymentID: s.deploymentID}
+}
+
+// predatesRestore also detects a restore without FinishRestore, until userRevision reaches the cursor's again.
+func (s *Store) predatesRestore(cursor domain.Cursor, userRevision int64) bool {
+	return cursor != domain.Cursor{} && (cursor.DeploymentID != s.deploymentID || cursor.Revision > userRevision)
 }
 
 // findPageEnd returns the page's last revision. The first row is included whatever its size.
@@ -75,7 +86,7 @@ func findPageEnd(sizes []changeSize, userRevision int64) int64 {
 // readPage needs no snapshot: a row that changes meanwhile moves past lastRevision, and
 // the user's revision is read last, so HasMore covers that row.
 func (s *Store) readPage(ctx context.Context, userID string, sinceRevision, lastRevision int64) (domain.ChangePage, error) {
-	page := domain.ChangePage{LastRevision: lastRevision}
+	page := domain.ChangePage{Cursor: s.BuildCursor(lastRevision)}
 	batch := &pgx.Batch{}
 	queueSelect := func(columns, table string) *pgx.QueuedQuery {
 		return batch.Queue(`SELECT `+columns+` FROM `+table+`

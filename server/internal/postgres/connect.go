@@ -54,10 +54,3 @@ func configureConnection(ctx context.Context, conn *pgx.Conn) error {
 	_, err := conn.Exec(ctx, `SET idle_in_transaction_session_timeout = '30s'`)
 	return err
 }
-
-// GetDeploymentID returns the id that separates this database's Redis keys from other deployments'.
-func GetDeploymentID(ctx context.Context, pool *pgxpool.Pool) (string, error) {
-	var deploymentID string
-	err := pool.QueryRow(ctx, `SELECT id FROM deployment`).Scan(&deploymentID)
-	return deploymentID, translateError(err)
-}

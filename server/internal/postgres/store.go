@@ -17,13 +17,14 @@ type RevisionPublisher interface {
 
 // Store reads and writes the synced rows: encounters, segments, notes and their tombstones.
 type Store struct {
-	pool      *pgxpool.Pool
-	publisher RevisionPublisher
+	pool         *pgxpool.Pool
+	deploymentID string
+	publisher    RevisionPublisher
 }
 
 // NewStore returns a Store on a migrated database.
-func NewStore(pool *pgxpool.Pool, publisher RevisionPublisher) *Store {
-	return &Store{pool: pool, publisher: publisher}
+func NewStore(pool *pgxpool.Pool, deploymentID string, publisher RevisionPublisher) *Store {
+	return &Store{pool: pool, deploymentID: deploymentID, publisher: publisher}
 }
 
 // Ping fails with CodeDatabaseUnavailable while PostgreSQL does not answer.

@@ -99,7 +99,7 @@ func (s *Server) assembleParts(ctx context.Context, options Options) error {
 	accountStore := postgres.NewAccountStore(s.pool)
 	s.hub = events.NewHub(accountStore, options.GetNow)
 	bus := events.NewBus(s.hub, s.redisClient, deploymentID, s.logger)
-	store := postgres.NewStore(s.pool, bus)
+	store := postgres.NewStore(s.pool, deploymentID, bus)
 	draftQueue := queue.New(s.redisClient, deploymentID, s.logger)
 	authService := auth.NewService(auth.Options{
 		Store:               accountStore,
@@ -132,7 +132,7 @@ func (s *Server) assembleParts(ctx context.Context, options Options) error {
 			AuthHandler:        httpapi.NewAuthHandler(authService),
 			ProfileHandler:     httpapi.NewProfileHandler(accountStore),
 			SyncHandler:        httpapi.NewSyncHandler(store),
-			EventHandler:       httpapi.NewEventHandler(s.hub),
+			EventHandler:       httpapi.NewEventHandler(s.hub, store.BuildCursor),
 			DraftHandler:       httpapi.NewDraftHandler(draftService),
 			SpeechModelHandler: httpapi.NewSpeechModelHandler(options.SpeechModels),
 			HealthHandler:      httpapi.NewHealthHandler(store),

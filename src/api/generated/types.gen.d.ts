@@ -224,6 +224,13 @@ export type SyncPage = {
     deletions: Array<Deletion>;
     cursor: string;
     hasMore: boolean;
+    /**
+     * True when `since` predates a restore from backup, and otherwise absent.
+     * The page then starts from the beginning. The server may have lost
+     * changes that it acknowledged, so the device should upload all of its rows.
+     *
+     */
+    isReset?: boolean;
 };
 export type CursorEvent = {
     cursor: string;
