@@ -1,6 +1,7 @@
 // Renders the app icons, launch logos and notification icon from the logo.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../dev/findChromium.js';
 
 const IOS_ASSETS = 'ios/Windrow/Images.xcassets';
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -46,9 +47,7 @@ const androidImages = Object.entries(ANDROID_SCALES).flatMap(
 );
 
 const logo = readFileSync('src/assets/images/logo.svg', 'utf8');
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-});
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const page = await browser.newPage();
   for (const image of [...iosImages, ...androidImages]) {

@@ -10,8 +10,12 @@ export const DEV_SERVER_PATH = path.join(
 
 /** Compiles `server/dev`. Go skips the work when the binary is up to date. */
 export function buildDevServer() {
-  execFileSync('go', ['build', '-buildvcs=false', '-o', DEV_SERVER_PATH, './dev'], {
-    cwd: path.join(PROJECT_DIRECTORY, 'server'),
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  execFileSync(
+    'go',
+    ['build', '-buildvcs=false', '-o', DEV_SERVER_PATH, './dev'],
+    {
+      cwd: path.join(PROJECT_DIRECTORY, 'server'),
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 }
