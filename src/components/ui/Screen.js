@@ -17,6 +17,7 @@ export default function Screen({
   headerActions,
   width = 'content',
   isScrollable = true,
+  scrollViewRef,
   footer,
   contentStyle,
   children,
@@ -40,6 +41,7 @@ export default function Screen({
       ) : null}
       {isScrollable ? (
         <FormScrollView
+          ref={scrollViewRef}
           contentContainerStyle={[
             columnStyle,
             styles.scrollContent,
