@@ -10,6 +10,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http/pprof"
 	"os"
 	"os/signal"
 	"syscall"
@@ -103,6 +104,8 @@ func runServer(ctx context.Context, flags commandFlags, databaseURL string) erro
 	}
 	server.Router.GET("/dev/sign-in-code", mailer.serveLastCode)
 	server.Router.PUT("/dev/drafter", gin.WrapH(standInDrafter))
+	server.Router.GET("/dev/cpu-profile", gin.WrapF(pprof.Profile))
+	server.Router.GET("/dev/heap-profile", gin.WrapH(pprof.Handler("heap")))
 
 	fmt.Printf("listening on http://%s\n", listener.Addr())
 	return server.Serve(ctx, listener)

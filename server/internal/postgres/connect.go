@@ -13,10 +13,10 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const (
-	defaultMaxConnectionCount = 16
-	defaultConnectTimeout     = 5 * time.Second
-)
+// DefaultMaxConnectionCount is the pool's size, unless the URL sets pool_max_conns.
+const DefaultMaxConnectionCount = 16
+
+const defaultConnectTimeout = 5 * time.Second
 
 // Connect opens a connection pool and checks that the database answers.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
@@ -26,7 +26,7 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, errors.New("not a valid PostgreSQL connection string")
 	}
 	if !strings.Contains(databaseURL, "pool_max_conns") {
-		config.MaxConns = defaultMaxConnectionCount
+		config.MaxConns = DefaultMaxConnectionCount
 	}
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
