@@ -1,6 +1,8 @@
 package readability
 
 import (
+	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -56,4 +58,15 @@ func TestTextWithOnlyMedicationNamesHasNoGrade(t *testing.T) {
 	_, isSupported := MeasureGrade("Metformin.\n", "en")
 
 	assert.False(t, isSupported)
+}
+
+func BenchmarkMeasureGrade(b *testing.B) {
+	for _, sentenceCount := range []int{30, 300} {
+		b.Run(fmt.Sprintf("sentences=%d", sentenceCount), func(b *testing.B) {
+			text := strings.Repeat("Take lisinopril 20 mg every morning for your blood pressure.\n", sentenceCount)
+			for b.Loop() {
+				MeasureGrade(text, "en")
+			}
+		})
+	}
 }

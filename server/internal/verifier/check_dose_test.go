@@ -53,6 +53,7 @@ func TestEquivalentDoseIsSupported(t *testing.T) {
 		{"Metformin five hundred twice a day.", "Metformin 500mg BID."},
 		{"Take half a tablet of the metoprolol.", "Take ½ tablet of metoprolol."},
 		{"Take a tablet and a half of warfarin.", "Take 1 1/2 tablets of warfarin."},
+		{"Take three quarters of a tablet.", "Take 3/4 tablet."},
 		{"Amlodipine two and a half milligrams.", "[es] Amlodipino 2,5 mg."},
 		{"Take four hundred to six hundred milligrams of ibuprofen.", "Ibuprofen 400–600 mg."},
 		{"Losartan instead of lisinopril, fifty milligrams.", "Losartan 50 mg."},

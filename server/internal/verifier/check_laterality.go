@@ -1,34 +1,46 @@
 package verifier
 
-// checkLaterality requires each side of statement to be spoken, for the same body part where evidence gives it one.
+import "slices"
+
+// sideContextRadius is the number of tokens on each side that tell "swelling of the left knee" from "the right knee is fine".
+const sideContextRadius = 4
+
+// checkLaterality requires each side of statement to be the one spoken in the most similar words.
 func checkLaterality(statement, evidence passage) string {
-	for _, stated := range filterSlice(statement, (*token).isSide) {
-		if !isSideSupported(stated.side, collectSides(evidence, stated.bodyPart)) {
+	for index, stated := range statement {
+		if stated.isSide() && !isSideSupported(stated.side, findSideMentions(statement, index, evidence)) {
 			return ReasonLaterality
 		}
 	}
 	return ""
 }
 
-// collectSides returns the sides spoken for bodyPart, or all spoken sides when it has none.
-func collectSides(evidence passage, bodyPart string) map[string]bool {
-	allSides, bodyPartSides := map[string]bool{}, map[string]bool{}
-	for _, spoken := range filterSlice(evidence, (*token).isSide) {
-		allSides[spoken.side] = true
-		if bodyPart != "" && spoken.bodyPart == bodyPart {
-			bodyPartSides[spoken.side] = true
-		}
+// findSideMentions returns the closest of the sides spoken for the body
+// part of statement[index], or of all spoken sides when it has none.
+func findSideMentions(statement passage, index int, evidence passage) passage {
+	isMention := func(t *token) bool { return t.isSide() && t.bodyPart == statement[index].bodyPart }
+	if statement[index].bodyPart == "" || !slices.ContainsFunc(evidence, isMention) {
+		isMention = (*token).isSide
 	}
-	if len(bodyPartSides) > 0 {
-		return bodyPartSides
+	// "Bilateral" can sum up two sentences that share no words.
+	if statement[index].side == sideBoth {
+		return filterSlice(evidence, isMention)
 	}
-	return allSides
+	return findClosestMentions(statement, index, evidence, sideContextRadius, isMention)
 }
 
-func isSideSupported(side string, spokenSides map[string]bool) bool {
-	if spokenSides[side] || spokenSides[sideBoth] {
-		return true
+// isSideSupported lets the majority decide, because a visit about one knee often mentions the other.
+func isSideSupported(side string, mentions passage) bool {
+	countsBySide := map[string]int{}
+	for _, mention := range mentions {
+		countsBySide[mention.side]++
 	}
-	// "Your lungs are clear" names no side and means both.
-	return side == sideBoth && spokenSides[sideLeft] == spokenSides[sideRight]
+	switch {
+	case countsBySide[sideBoth] > 0:
+		return true
+	case side == sideBoth:
+		// "Your lungs are clear" names no side and means both.
+		return (countsBySide[sideLeft] > 0) == (countsBySide[sideRight] > 0)
+	}
+	return countsBySide[side] > 0 && 2*countsBySide[side] >= len(mentions)
 }

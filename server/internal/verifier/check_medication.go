@@ -26,7 +26,13 @@ func namesMedication(tokens passage, name string) bool {
 	})
 }
 
-// includesMedication reports whether name equals specificName or is its family: "insulin" includes "insulin glargine".
+// includesMedication reports whether name equals specificName or is its family.
 func includesMedication(name, specificName string) bool {
-	return name == specificName || strings.HasPrefix(specificName, name+" ")
+	return name == specificName || name == getFamilyName(specificName)
+}
+
+// getFamilyName returns "insulin" for "insulin glargine", and any name of one word unchanged.
+func getFamilyName(medicationName string) string {
+	familyName, _, _ := strings.Cut(medicationName, " ")
+	return familyName
 }

@@ -22,3 +22,10 @@ func TestAnotherNameOfTheSameMedicationIsSupported(t *testing.T) {
 		{"[es] Tome la felodipina.", "Take felodipine."},
 	})
 }
+
+func TestOneIngredientOfACombinationIsUnsupported(t *testing.T) {
+	assertReason(t, ReasonMedication, []statementCase{
+		{"Use the Advair twice a day.", "Use Flonase twice a day."},
+		{"Take Percocet.", "Take OxyContin."},
+	})
+}

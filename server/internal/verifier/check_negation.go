@@ -2,8 +2,8 @@ package verifier
 
 import "slices"
 
-// contextRadius is the number of tokens on each side that tell "chest pain" from "knee pain".
-const contextRadius = 2
+// findingContextRadius is the number of tokens on each side that tell "chest pain" from "knee pain".
+const findingContextRadius = 2
 
 // checkNegation rejects a statement that affirms what evidence negates, or the reverse.
 func checkNegation(statement, evidence passage) string {
@@ -29,16 +29,14 @@ func isPhraseContradicted(statement passage, start, end int, evidence passage) b
 	voteCount := 0
 	for index := start; index < end; index++ {
 		stated := statement[index]
-		if !stated.isContentWord() || !stated.polarity.isCertain() {
+		if !stated.isContentWord() || !stated.isCertain() {
 			continue
 		}
-		mentions := skipAnsweredQuestions(findClosestMentions(statement, index, evidence))
-		certainMentions := filterSlice(mentions, func(t *token) bool { return t.polarity.isCertain() })
-		isConfirmed := slices.ContainsFunc(certainMentions, func(t *token) bool {
-			return t.polarity.isNegative() == stated.polarity.isNegative()
-		})
+		mentions := findWordMentions(statement, index, evidence)
+		certainMentions := filterSlice(mentions, (*token).isCertain)
+		isConfirmed := slices.ContainsFunc(certainMentions, func(t *token) bool { return t.isNegative() == stated.isNegative() })
 		// "Do not get the wound wet" agrees with "keep the wound dry": it negates a word that was not spoken.
-		isNewNegatedWord := len(mentions) == 0 && stated.polarity.isNegative()
+		isNewNegatedWord := len(mentions) == 0 && stated.isNegative()
 		switch {
 		case isConfirmed || isNewNegatedWord:
 			voteCount--
@@ -52,43 +50,13 @@ func isPhraseContradicted(statement passage, start, end int, evidence passage) b
 	return voteCount > 0
 }
 
-// skipAnsweredQuestions drops a question that a later mention answers: "Any headaches?" "I get mild headaches."
-func skipAnsweredQuestions(mentions passage) passage {
-	for len(mentions) > 1 && mentions[0].polarity == polarityAsked {
-		mentions = mentions[1:]
+// findWordMentions returns the closest mentions of statement[index], except a
+// question that a later mention answers: "Any headaches?" "I get mild headaches."
+func findWordMentions(statement passage, index int, evidence passage) passage {
+	isCandidate, isAnswered := map[*token]bool{}, false
+	for _, mention := range slices.Backward(filterSlice(evidence, statement[index].hasSameConcept)) {
+		isCandidate[mention] = mention.polarity != polarityAsked || !isAnswered
+		isAnswered = isAnswered || mention.isCertain()
 	}
-	return mentions
-}
-
-// findClosestMentions returns the mentions of statement[index] in evidence that share the most neighboring words with it.
-func findClosestMentions(statement passage, index int, evidence passage) passage {
-	var mentions passage
-	maxSharedCount := 0
-	for spokenIndex, spoken := range evidence {
-		if spoken.concept != statement[index].concept {
-			continue
-		}
-		sharedCount := countSharedConcepts(getContext(statement, index), getContext(evidence, spokenIndex))
-		if sharedCount > maxSharedCount {
-			mentions, maxSharedCount = nil, sharedCount
-		}
-		if sharedCount == maxSharedCount {
-			mentions = append(mentions, spoken)
-		}
-	}
-	return mentions
-}
-
-func getContext(tokens passage, index int) passage {
-	return tokens.getRange(index-contextRadius, index+contextRadius+1)
-}
-
-func countSharedConcepts(first, second passage) int {
-	sharedCount := 0
-	for _, word := range first {
-		if word.isContentWord() && slices.ContainsFunc(second, func(t *token) bool { return t.concept == word.concept }) {
-			sharedCount++
-		}
-	}
-	return sharedCount
+	return findClosestMentions(statement, index, evidence, findingContextRadius, func(t *token) bool { return isCandidate[t] })
 }

@@ -37,6 +37,10 @@ func TestReversedOrderIsUnsupported(t *testing.T) {
 		{"Stop the ibuprofen.", "New: ibuprofen."},
 		{"Keep taking the aspirin.", "Stopped: aspirin."},
 		{"Keep taking the aspirin.", "Aspirin was discontinued."},
+		{"Hold the aspirin and the Plavix for five days.", "Continue Plavix."},
+		{"You can't take ibuprofen.", "Take ibuprofen."},
+		{"Don't drink alcohol or take ibuprofen.", "Take ibuprofen."},
+		{"Why don't we try Tylenol.", "Avoid Tylenol."},
 		{"Don't stop the Plavix.", "Stop taking Plavix."},
 		{"Don't take any ibuprofen.", "[es] Tome ibuprofeno."},
 	})
@@ -54,5 +58,18 @@ func TestMatchingPolarityIsSupported(t *testing.T) {
 		{"Don't stop the Plavix.", "Keep taking Plavix."},
 		{"Stop the ibuprofen.", "Do not take ibuprofen."},
 		{"No fever, and the cough is better.", "Cough is improving."},
+	})
+}
+
+func TestOneAnswerDeniesARunOfQuestions(t *testing.T) {
+	assertReason(t, ReasonNegation, []statementCase{
+		{"Any fever? Chills? Night sweats? | Well, no.", "Reports fever."},
+		{"Any pain in your belly or diarrhea? | No.", "Reports diarrhea."},
+	})
+}
+
+func TestQuestionYieldsToALaterMention(t *testing.T) {
+	assertReason(t, ReasonNegation, []statementCase{
+		{"Is it a dry cough? | I cough mostly in bed.", "Denies dry cough."},
 	})
 }

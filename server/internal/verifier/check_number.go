@@ -4,8 +4,8 @@ import "slices"
 
 // checkNumbers requires each number of statement that is no dose or schedule to be spoken, in the same unit.
 func checkNumbers(statement, evidence passage) string {
-	spoken := evidence.listQuantities()
 	for _, stated := range statement.listQuantities() {
+		spoken := selectCandidates(stated, evidence.listQuantities())
 		switch {
 		case stated.isDose() || stated.isSchedule():
 		case !isRatioSupported(stated, spoken):
@@ -18,6 +18,16 @@ func checkNumbers(statement, evidence passage) string {
 		}
 	}
 	return ""
+}
+
+// selectCandidates returns the durations of stated's own medication if it has any,
+// and otherwise every quantity that is not the value of another measurement.
+func selectCandidates(stated *quantity, spoken []*quantity) []*quantity {
+	ownDurations := filterSlice(spoken, func(q *quantity) bool { return q.dimension == dimensionDuration && stated.hasSameMedication(q) })
+	if stated.medicationName != "" && len(ownDurations) > 0 {
+		return ownDurations
+	}
+	return filterSlice(spoken, stated.canShareMeasurement)
 }
 
 func isQuantitySupported(stated *quantity, statement passage, spoken []*quantity) bool {

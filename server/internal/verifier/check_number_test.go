@@ -35,10 +35,27 @@ func TestEquivalentNumberIsSupported(t *testing.T) {
 		{"Come back next week.", "Follow up in 1 week."},
 		{"She is forty five, and has had diabetes for ten years.", "45-year-old with diabetes for 10 years."},
 		{"See you March third at eight thirty.", "Appointment on March 3 at 8:30."},
+		{"Her sugars run in the one forties.", "Glucose in the 140s."},
+		{"It is a middle ear infection.", "[es] Es una infección del oído medio."},
 		{"Come at nine.", "Come at 9:00."},
 		{"You tested positive for COVID.", "Positive for COVID-19."},
 		{"Call nine one one if it gets worse.", "Call 911 if it gets worse."},
 		{"This pill can make you dizzy.", "One of your pills can make you dizzy."},
 		{"[es] La presión está en ciento cuarenta sobre noventa.", "BP 140/90."},
+	})
+}
+
+func TestValueOfAnotherMeasurementIsUnsupported(t *testing.T) {
+	assertReason(t, ReasonNumber, []statementCase{
+		{"Potassium is three point one and creatinine is one point four.", "Creatinine 3.1."},
+		{"K 3.1, Cr 1.4", "Potassium 1.4."},
+		{"[es] El pulso es ochenta y ocho y la temperatura noventa y nueve.", "Heart rate 99."},
+	})
+}
+
+func TestDurationOfAnotherOrderIsUnsupported(t *testing.T) {
+	assertReason(t, ReasonNumber, []statementCase{
+		{"Take amoxicillin for ten days and prednisone for five days.", "Prednisone for 10 days."},
+		{"Take amoxicillin twice a day for ten days. Come back in fourteen days.", "Amoxicillin twice a day for 14 days."},
 	})
 }

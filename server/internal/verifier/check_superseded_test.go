@@ -1,6 +1,12 @@
 package verifier
 
-import "testing"
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"windrow/server/internal/domain"
+)
 
 func TestReplacedOrderIsSuperseded(t *testing.T) {
 	assertReasonWithOptions(t, ReasonSuperseded, Options{RequireLatestDose: true}, []statementCase{
@@ -44,8 +50,56 @@ func TestOrderReplacedInConversationIsSuperseded(t *testing.T) {
 	assertReasonWithOptions(t, ReasonSuperseded, Options{RequireLatestDose: true}, []statementCase{
 		{"Lasix twenty milligrams. | Okay. | When you get home, take Lasix forty milligrams.", "Lasix 20 mg."},
 		{"Lasix twenty milligrams. | Okay. | How about we go up on the Lasix to forty? | Sure.", "Lasix 20 mg."},
+		{"Lantus twenty units. | Okay. | Lantus insulin twenty four units.", "Insulin 20 units."},
 		{"Lantus twenty units. | Okay. | Let's take the insulin up to twenty four units.", "Lantus 20 units."},
 		{"Start lisinopril ten milligrams. | Okay. | Stop the lisinopril, the lisinopril is causing that cough.", "Lisinopril 10 mg."},
 		{"[es] Lisinopril diez miligramos. | ¿Lo cambiamos? | Sí, tome lisinopril veinte miligramos.", "Lisinopril 10 mg."},
 	})
+}
+
+func TestMedicationThatWasLaterWithdrawnIsSuperseded(t *testing.T) {
+	assertReasonWithOptions(t, ReasonSuperseded, Options{RequireLatestDose: true}, []statementCase{
+		{"Start ceftriaxone. | Okay. | We're switching the ceftriaxone to cefdinir.", "Continued: ceftriaxone."},
+		{"Start lisinopril. | Okay. | Take losartan instead of lisinopril.", "Continue lisinopril."},
+		{"Take ibuprofen 400 mg. | Okay. | Don't take the ibuprofen anymore.", "Ibuprofen 400 mg."},
+		{"[es] Tome ibuprofeno 400 mg. | Bien. | Ya no tome el ibuprofeno.", "Ibuprofen 400 mg."},
+		{"Lantus twenty units. | Okay. | Stop the insulin.", "Lantus 20 units."},
+	})
+}
+
+func TestRecollectionDoesNotRestoreAnOrder(t *testing.T) {
+	assertReasonWithOptions(t, ReasonSuperseded, Options{RequireLatestDose: true}, []statementCase{
+		{"Increase the Lasix to forty milligrams. | Okay. | You came in on Lasix twenty milligrams.", "Lasix 20 mg."},
+		{"Start lisinopril. | Okay. | Stop the lisinopril. | Why? | The lisinopril caused that cough.", "Continue lisinopril."},
+	})
+}
+
+func TestPartialStopLeavesTheOrderInForce(t *testing.T) {
+	assertReasonWithOptions(t, supported, Options{RequireLatestDose: true}, []statementCase{
+		{"Take naproxen 500 mg. Don't take the naproxen with alcohol.", "Naproxen 500 mg."},
+		{"Start the lisinopril twenty milligrams and stop the lisinopril ten milligrams.", "Lisinopril 20 mg."},
+	})
+}
+
+func TestLabValueReplacesNoDose(t *testing.T) {
+	assertReasonWithOptions(t, supported, Options{RequireLatestDose: true}, []statementCase{
+		{"Take potassium twenty milliequivalents daily. Your potassium is three point one.", "Potassium 20 mEq daily."},
+	})
+}
+
+func TestDoseChangedOnDayTwoIsSupersededOnlyWithRequireLatestDose(t *testing.T) {
+	verifier := New(buildAdmission("Start Lasix twenty milligrams. | Lasix forty milligrams today. | Keep the Lasix going."))
+	statement := domain.Statement{Text: "Furosemide 20 mg.", SegmentIDs: []string{"0"}}
+
+	assert.Equal(t, ReasonSuperseded, verifier.VerifyStatement(statement, Options{Language: "en", RequireLatestDose: true}))
+	assert.Equal(t, supported, verifier.VerifyStatement(statement, Options{Language: "en"}))
+}
+
+func TestStopIsSupersededOnlyByARestartInALaterEncounter(t *testing.T) {
+	const transcript = "Hold the metformin. | Restart the metformin tomorrow."
+	statement := domain.Statement{Text: "Hold metformin.", SegmentIDs: []string{"0"}}
+	options := Options{Language: "en", RequireLatestDose: true}
+
+	assert.Equal(t, ReasonSuperseded, New(buildAdmission(transcript)).VerifyStatement(statement, options))
+	assert.Equal(t, supported, New(buildMonologue(transcript)).VerifyStatement(statement, options))
 }

@@ -19,17 +19,19 @@ var latinWordPattern = regexp.MustCompile(`[\p{Latin}\p{Mn}]+|\d+`)
 // and that statements do not name. Its text is the name as spoken, and it cites the
 // last mention. A medication that was only denied or taken back is not an omission.
 func (v *Verifier) FindOmittedMedications(statements []domain.Statement) []domain.Statement {
-	var noteMedications passage
+	isListed := map[string]bool{}
 	for _, statement := range statements {
 		tokens := tokenizeText(statement.Text+"\n"+statement.ReviewText, fallbackVocabulary, 0)
-		noteMedications = append(noteMedications, filterSlice(tokens, (*token).isMedication)...)
+		for _, mention := range filterSlice(tokens, (*token).isMedication) {
+			isListed[mention.medication.Name], isListed[getFamilyName(mention.medication.Name)] = true, true
+		}
 	}
 	omissions := []domain.Statement{}
 	for _, mention := range slices.Backward(filterSlice(v.transcript, v.isReportableMention)) {
-		if namesMedication(noteMedications, mention.medication.Name) {
+		if isListed[mention.medication.Name] {
 			continue
 		}
-		noteMedications = append(noteMedications, mention)
+		isListed[mention.medication.Name], isListed[getFamilyName(mention.medication.Name)] = true, true
 		segment := v.segments[mention.segmentIndex]
 		omissions = append(omissions, domain.Statement{
 			Text:       capitalizeText(findOriginalSpelling(segment.Text, mention)),

@@ -127,7 +127,7 @@ func applyCorrection(tokens passage, replacement *token) {
 func removeCorrectedValues(statement, evidence passage) passage {
 	return filterSlice(evidence, func(spoken *token) bool {
 		return spoken.replacement == nil || slices.ContainsFunc(statement, func(stated *token) bool {
-			return hasSameValue(stated, spoken.replacement) || (hasSameValue(stated, spoken) && stated.polarity.isNegative())
+			return hasSameValue(stated, spoken.replacement) || (hasSameValue(stated, spoken) && stated.isNegative())
 		})
 	})
 }

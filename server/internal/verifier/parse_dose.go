@@ -9,7 +9,7 @@ const (
 	maxScheduleContentWords = 4
 )
 
-// bindMedications gives each dose and schedule the medication that it belongs to.
+// bindMedications gives each dose, schedule and duration the medication that it belongs to.
 func bindMedications(tokens passage) {
 	var (
 		medicationName string
@@ -19,7 +19,11 @@ func bindMedications(tokens passage) {
 		dosedName string
 	)
 	for index, token := range tokens {
-		if token.isMedication() && !isReplacedMedication(tokens, index) {
+		// "Lantus insulin" names one medication.
+		isRepeatedName := token.isMedication() && index == anchorIndex+1 && includesMedication(token.medication.Name, medicationName)
+		if isRepeatedName {
+			anchorIndex = index
+		} else if token.isMedication() && !isReplacedMedication(tokens, index) {
 			medicationName, anchorIndex = token.medication.Name, index
 		}
 		if index-anchorIndex > maxDoseDistance {
@@ -81,7 +85,11 @@ func belongsToAnchor(tokens passage, anchorIndex, index int) bool {
 		return true
 	case quantity.isSchedule():
 		return quantity.isTarget || (contentWordCount <= maxScheduleContentWords && !hasLaterSubject(gap))
+	case quantity.dimension == dimensionDuration:
+		return contentWordCount == 0 && !gap.containsRole(roleSentenceEnd|roleAnd|roleContrast|roleClauseStart)
 	case quantity.hasUnit() || quantity.isIndefinite || gap.containsRole(roleLabel):
+		return false
+	case tokens[anchorIndex].isMeasurement: // "Potassium is 3.1" is a lab value.
 		return false
 	}
 	// A number without a unit is a dose in "raise the lisinopril to twenty", but not in "lisinopril, and two other things".

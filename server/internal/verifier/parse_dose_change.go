@@ -28,7 +28,7 @@ func hasFormerCue(cues passage) bool {
 	return cues.containsRole(roleFormer) && !cues.getToken(len(cues)-1).hasRole(roleTarget)
 }
 
-// listCueTokens returns the tokens that lead up to the quantity at index.
+// listCueTokens returns the tokens that lead up to the quantity or medication at index.
 func listCueTokens(tokens passage, index int) passage {
 	start := index
 	for start > index-maxCueDistance {

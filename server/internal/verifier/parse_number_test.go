@@ -2,6 +2,7 @@ package verifier
 
 import (
 	"fmt"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -87,7 +88,11 @@ func spellNumber(value int, language string, words map[int]string) string {
 func FuzzSpelledNumberParsesToItsValue(f *testing.F) {
 	wordsByLanguage := map[string]map[int]string{"en": {}, "es": {}}
 	for language, words := range wordsByLanguage {
-		readList("numbers", language, func(word string, fields []string) { words[int(mustParseFloat(fields[0]))] = word })
+		readList("numbers", language, func(word string, fields []string) {
+			if value, err := strconv.Atoi(fields[0]); err == nil && words[value] == "" {
+				words[value] = word
+			}
+		})
 	}
 	for _, seed := range []uint32{0, 15, 47, 101, 875, 1100, 50000, 999999} {
 		f.Add(seed)

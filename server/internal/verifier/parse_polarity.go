@@ -2,20 +2,6 @@ package verifier
 
 import "slices"
 
-type polarity int
-
-const (
-	polarityAffirmed polarity = iota
-	polarityUncertain
-	// polarityAsked is that of a question without a plain yes or no.
-	polarityAsked
-	// polarityDenied is that of a question answered with no.
-	polarityDenied
-	polarityNegated
-	// polarityStopped is the negation of an order: "stop the lisinopril".
-	polarityStopped
-)
-
 const (
 	// Speech has few full stops, so a cue is certain for only its first content words, and ends after a few more.
 	maxCertainContentWords = 3
@@ -23,14 +9,6 @@ const (
 	// maxAntecedentDistance is the number of tokens that the "that" of "stop that" reaches back.
 	maxAntecedentDistance = 15
 )
-
-func (p polarity) isNegative() bool {
-	return p == polarityDenied || p == polarityNegated || p == polarityStopped
-}
-
-func (p polarity) isCertain() bool {
-	return p == polarityAffirmed || p.isNegative()
-}
 
 // scope is the run of tokens that one cue governs.
 type scope struct {
@@ -77,8 +55,15 @@ func (s scope) isEndedBy(tokens passage, index int) bool {
 	return token.hasRole(roleSentenceEnd|roleContrast|roleCorrection) ||
 		(isAfterAnswer && token.hasRole(roleComma|roleClauseStart)) ||
 		(isAfterTrailingCue && token.hasRole(rolePreposition|roleComma|roleAnd)) ||
-		(s.contentWordCount > 0 && token.hasRole(roleClauseStart|roleAffirmation)) ||
+		(s.contentWordCount > 0 && token.hasRole(roleClauseStart|roleAffirmation|roleResumption)) ||
+		(s.contentWordCount > 0 && isImperativeAt(tokens, index)) ||
 		s.itemWordCount >= maxScopeContentWords
+}
+
+// isImperativeAt matches the "take" of "stop the ibuprofen take Tylenol", but not of "I don't usually take Tylenol".
+func isImperativeAt(tokens passage, index int) bool {
+	previous := tokens.getToken(index - 1)
+	return tokens[index].hasRole(roleImperative) && (previous.isMedication() || previous.isFinding || previous.hasRole(roleComma|roleAnd))
 }
 
 func (s scope) getPolarity(token *token) polarity {
@@ -97,10 +82,12 @@ func (s scope) advance(tokens passage, index int) scope {
 	// "Don't stop the aspirin" is a double negation, and "if it doesn't help" is a condition.
 	isCuePending := s.polarity != polarityAffirmed && s.contentWordCount == 0
 	switch {
-	case token.hasRole(roleCondition | roleUncertain | roleHedge | roleLimit):
+	case token.hasRole(roleHedge | roleLimit):
 		return scope{polarity: polarityUncertain, cueIndex: index}
-	case token.hasRole(roleNegation|roleStop) && s.polarity == polarityUncertain && tokens[s.cueIndex].hasRole(roleCondition):
-		return s
+	case token.hasRole(roleCondition | roleHypothesis):
+		return scope{polarity: polarityHypothetical, cueIndex: index}
+	case token.hasRole(roleNegation|roleStop) && s.polarity != polarityAffirmed && tokens[s.cueIndex].hasRole(roleCondition):
+		s.polarity = polarityUncertain
 	case token.hasRole(roleStop) && isCuePending && (s.polarity == polarityNegated || s.polarity == polarityDenied):
 		return scope{cueIndex: index}
 	case token.hasRole(roleStop):
@@ -108,10 +95,13 @@ func (s scope) advance(tokens passage, index int) scope {
 	case token.hasRole(roleNegation):
 		return scope{polarity: polarityNegated, cueIndex: index}
 	case token.hasRole(roleOr):
-		s.itemWordCount = 0
+		s.itemWordCount, s.isInModifier = 0, false
 	case token.hasRole(roleComma|roleAnd) && isListItemAt(tokens, index+1):
 		s.itemWordCount = 0
 	case token.hasRole(roleComma) || (token.hasRole(roleAnd|rolePreposition|roleTarget) && !isCuePending):
+		s.isInModifier = true
+	case token.hasRole(roleDeterminer) && tokens.getToken(index-1).isContentWord():
+		// Without punctuation, only the determiner shows the new sentence in "no rash your lungs are clear".
 		s.isInModifier = true
 	}
 	return s
@@ -120,6 +110,9 @@ func (s scope) advance(tokens passage, index int) scope {
 // isListItemAt tells "no fever, chills or cough" from "no fever, and the cough is better".
 func isListItemAt(tokens passage, index int) bool {
 	index = tokens.skipRoles(index, roleAnd|roleOr|roleQuestion)
+	if nameIndex := tokens.skipRoles(index, roleDeterminer); tokens.getToken(nameIndex).isMedication() {
+		return tokens.getToken(nameIndex + 1).hasRole(roleSentenceEnd | roleComma | roleAnd | roleOr | rolePreposition)
+	}
 	item := tokens.getRange(index, index+maxCertainContentWords).cutAtRole(roleSentenceEnd | roleComma | roleAnd | roleOr)
 	return len(item) < maxCertainContentWords && len(filterSlice(item, (*token).isContentWord)) == len(item)
 }
@@ -133,6 +126,10 @@ func (s scope) markAntecedent(tokens passage) {
 	// "Aspirin was stopped" negates its own clause. "Stop that" refers to something further back.
 	isSameClause := true
 	for _, token := range slices.Backward(tokens.getRange(s.cueIndex-maxAntecedentDistance, s.cueIndex)) {
+		// A bare "no" or "nothing" does not reach past a contrast: "a little cough, but nothing else".
+		if cue.hasRole(roleNo) && token.hasRole(roleContrast) && !token.hasRole(roleYes) {
+			return
+		}
 		isSameClause = isSameClause && !token.hasRole(roleSentenceEnd|roleComma|roleAnd|roleContrast|roleClauseStart)
 		// "Strep negative" negates the finding, but "CT negative" does not negate the test.
 		if isSameClause && cue.hasRole(roleTrailing) && (token.isFinding || token.isMedication() || token.isQuantity()) {

@@ -15,6 +15,11 @@ func resolveSides(tokens passage) {
 		if !token.isSide() {
 			continue
 		}
+		// "Left or right?" names no side.
+		if isSidePairAt(tokens, index) && tokens[index+1].hasRole(roleOr) {
+			token.side, tokens[index+2].side = "", ""
+			continue
+		}
 		token.bodyPart = findBodyPart(tokens, index)
 		if token.bodyPart == "" && isSidePairAt(tokens, index) {
 			token.bodyPart = findBodyPart(tokens, index+2)
@@ -37,8 +42,8 @@ func isUsedAsSide(tokens passage, index int) bool {
 	case tokens[index].side == sideBoth:
 		return tokens[index].bodyPart != ""
 	case previous.hasRole(roleSentenceEnd|roleComma) && next.hasRole(roleSentenceEnd|roleComma):
-		// By itself, "Left." answers "Which knee?", whereas "Right." mostly agrees.
-		return tokens[index].side == sideLeft
+		// By itself, "Left." answers "Which knee?", whereas "Right." agrees unless it follows "left or right?".
+		return tokens[index].side == sideLeft || (tokens.getToken(index-3).hasRole(roleOr) && tokens[index-2].hasRole(roleAmbiguousSide))
 	}
 	return next.isContentWord() || next.isQuantity() || isSidePairAt(tokens, index) ||
 		previous.hasRole(roleDeterminer|rolePreposition|roleCorrection)

@@ -1,56 +1,12 @@
 package verifier
 
-import (
-	"slices"
+import "slices"
 
-	"windrow/server/internal/domain"
-)
+// maxSkipLength keeps parsing linear when a recognizer repeats one word without end.
+const maxSkipLength = 16
 
 // passage is a parsed statement, a parsed transcript, or the cited part of one.
 type passage []*token
-
-// parseSegments parses segments as one passage, because an answer or a
-// correction changes the meaning of the segment before it.
-func parseSegments(segments []domain.TranscriptSegment) passage {
-	var tokens, encounterTokens passage
-	for index, segment := range segments {
-		encounterTokens = append(encounterTokens, tokenizeText(segment.Text, getVocabulary(segment.Language), index)...)
-		isEncounterEnd := index == len(segments)-1 || segments[index+1].EncounterID != segment.EncounterID
-		isTurnEnd := isEncounterEnd || !isSameTurn(segment, segments[index+1])
-		if isTurnEnd && !encounterTokens.getToken(len(encounterTokens)-1).isSentenceEnd() {
-			encounterTokens = append(encounterTokens, &token{term: term{roles: roleSentenceEnd}, segmentIndex: index})
-		}
-		if isEncounterEnd {
-			tokens = append(tokens, annotateTokens(encounterTokens)...)
-			encounterTokens = nil
-		}
-	}
-	return tokens
-}
-
-func parseText(text, language string) parsedText {
-	tokens := parseSegments([]domain.TranscriptSegment{{Text: text, Language: language}})
-	return parsedText{tokens: tokens, hasVocabulary: hasVocabulary(language)}
-}
-
-// isSameTurn reports whether a sentence can run on from segment into next.
-func isSameTurn(segment, next domain.TranscriptSegment) bool {
-	return segment.Speaker == next.Speaker && segment.Language == next.Language &&
-		segment.Source != domain.SegmentSourceTyped && next.Source != domain.SegmentSourceTyped
-}
-
-// annotateTokens runs the parsing steps. Each depends on those before it.
-func annotateTokens(tokens passage) passage {
-	tokens = mergeNumbers(tokens)
-	tokens = mergeUnits(tokens)
-	tokens = mergeFrequencies(tokens)
-	resolveSides(tokens)
-	markDoseChanges(tokens)
-	bindMedications(tokens)
-	markCorrections(tokens)
-	markPolarity(tokens)
-	return tokens
-}
 
 // boundaryToken stands for every index outside a passage. It is never modified.
 var boundaryToken = &token{term: term{roles: roleSentenceEnd}}
@@ -76,12 +32,13 @@ func (p passage) getSentence(index, radius int) passage {
 	return p.getRange(start, index+radius+1).cutAtRole(roleSentenceEnd)
 }
 
-// skipRoles returns the first index from start whose token has none of roles.
+// skipRoles returns the first index from start whose token has none of roles, at most maxSkipLength later.
 func (p passage) skipRoles(start int, roles role) int {
-	for start < len(p) && p[start].hasRole(roles) {
-		start++
+	end := start
+	for end < min(len(p), start+maxSkipLength) && p[end].hasRole(roles) {
+		end++
 	}
-	return start
+	return end
 }
 
 // cutAtRole returns the tokens before the first one that has any of roles.

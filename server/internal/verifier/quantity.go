@@ -42,8 +42,10 @@ type quantity struct {
 	isIndefinite bool
 	// isFormer, isTarget and isLimit mark "from 10 mg", "to 20 mg" and "at most 3 g".
 	isFormer, isTarget, isLimit bool
-	// medicationName names the medication that this dose or schedule belongs to, if any.
+	// medicationName names the medication that this dose, schedule or duration belongs to, if any.
 	medicationName string
+	// measurement names the vital sign or lab test that this is the value of, if any.
+	measurement string
 	// isLooselyBound marks a dose that may measure something else: "Lasix, and a 2 g sodium diet".
 	isLooselyBound bool
 }
@@ -88,6 +90,11 @@ func (q *quantity) canShareMedication(other *quantity) bool {
 
 func (q *quantity) hasSameMedication(other *quantity) bool {
 	return includesMedication(q.medicationName, other.medicationName)
+}
+
+// canShareMeasurement is false only when the two are values of different measurements.
+func (q *quantity) canShareMeasurement(other *quantity) bool {
+	return q.measurement == "" || other.measurement == "" || q.measurement == other.measurement
 }
 
 func isNearlyEqual(first, second float64) bool {

@@ -13,6 +13,8 @@ const (
 	roleContrast    // ends a negation: "but"
 	roleClauseStart // ends a negation that has its object: "I"
 	roleAffirmation // "reports"
+	roleResumption  // "restart"
+	roleImperative  // "take"
 	roleArticle
 	roleDeterminer
 	rolePreposition
@@ -35,25 +37,28 @@ const (
 	roleDurationEnd   // "a week ago"
 	roleWeekday
 
-	roleChange     // "increase"
-	roleFormer     // "from 10 mg"
-	roleTarget     // "to 20 mg"
-	roleLimit      // "no more than 3 g"
-	roleSequence   // "then 20 mg"
-	roleCorrection // "make that"
-	roleHesitation // a correction only between two adjacent values: "sorry"
+	roleChange       // "increase"
+	roleFormer       // "from 10 mg"
+	roleSubstitution // "instead of lisinopril"
+	roleTarget       // "to 20 mg"
+	roleLimit        // "no more than 3 g"
+	roleSequence     // "then 20 mg"
+	roleCorrection   // "make that"
+	roleHesitation   // a correction only between two adjacent values: "sorry"
 
 	roleAmbiguousSide // also has another meaning: "right"
 
 	roleNegation
-	roleStop      // negates an order: "discontinue"
-	roleTrailing  // can negate the words before it: "strep test negative"
-	roleCondition // "if"
-	roleUncertain // "possible"
-	roleHedge     // a paraphrase may affirm or negate it: "trouble sleeping"
-	roleReversal  // makes the words before it uncertain: "went away"
+	roleStop        // negates an order: "discontinue"
+	roleProhibition // stops an order unless more follows: "do not take"
+	roleTrailing    // can negate the words before it: "strep test negative"
+	roleCondition   // "if"
+	roleHypothesis  // "possible"
+	roleHedge       // a paraphrase may affirm or negate it: "trouble sleeping"
+	roleReversal    // makes the words before it uncertain: "went away"
 	roleQuestion
-	roleOutcome // the answer concerns this word alone: "Did the Tylenol help?"
+	roleOutcome      // the answer concerns this word alone: "Did the Tylenol help?"
+	roleInterjection // can precede an answer: "well"
 	roleYes
 	roleNo
 )
@@ -67,6 +72,8 @@ var rolesByName = map[string]role{
 	"contrast":       roleContrast,
 	"clause-start":   roleClauseStart,
 	"affirmation":    roleAffirmation,
+	"resumption":     roleResumption,
+	"imperative":     roleImperative,
 	"article":        roleArticle,
 	"determiner":     roleDeterminer,
 	"preposition":    rolePreposition,
@@ -88,6 +95,7 @@ var rolesByName = map[string]role{
 	"weekday":        roleWeekday,
 	"change":         roleChange,
 	"former":         roleFormer,
+	"substitution":   roleSubstitution,
 	"target":         roleTarget,
 	"limit":          roleLimit,
 	"sequence":       roleSequence,
@@ -96,13 +104,15 @@ var rolesByName = map[string]role{
 	"ambiguous-side": roleAmbiguousSide,
 	"negation":       roleNegation,
 	"stop":           roleStop,
+	"prohibition":    roleProhibition,
 	"trailing":       roleTrailing,
 	"condition":      roleCondition,
-	"uncertain":      roleUncertain,
+	"hypothesis":     roleHypothesis,
 	"hedge":          roleHedge,
 	"reversal":       roleReversal,
 	"outcome":        roleOutcome,
 	"question":       roleQuestion,
+	"interjection":   roleInterjection,
 	"yes":            roleYes,
 	"no":             roleNo,
 }

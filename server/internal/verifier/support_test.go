@@ -62,3 +62,20 @@ func assertReasonWithOptions(t *testing.T, expectedReason string, options Option
 		assert.Equal(t, expectedReason, actualReason, "transcript %q, statement %q", testCase.transcript, testCase.statement)
 	}
 }
+
+// buildAdmission makes each segment of transcript the clinician's, in an encounter of its own.
+func buildAdmission(transcript string) []domain.TranscriptSegment {
+	segments := buildMonologue(transcript)
+	for index := range segments {
+		segments[index].EncounterID = "day-" + strconv.Itoa(index+1)
+	}
+	return segments
+}
+
+func buildMonologue(transcript string) []domain.TranscriptSegment {
+	segments := buildSegments(transcript)
+	for index := range segments {
+		segments[index].Speaker = domain.SpeakerClinician
+	}
+	return segments
+}

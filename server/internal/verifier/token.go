@@ -11,9 +11,12 @@ import (
 // token is a word, a listed phrase, a medication name or a whole quantity.
 type token struct {
 	term
+	polarity
 	text string
 	// segmentIndex is the index, in the transcript, of the segment in which the token starts.
 	segmentIndex int
+	// encounterIndex is the index of that segment's encounter in the admission.
+	encounterIndex int
 	// hasVocabulary is true when the token's language has word lists.
 	hasVocabulary bool
 	isNumeral     bool
@@ -21,7 +24,6 @@ type token struct {
 	quantity      *quantity
 	// bodyPart is the concept that a side describes, if it is known.
 	bodyPart string
-	polarity polarity
 	// replacement is the token with which the speaker corrected this one.
 	replacement *token
 }
@@ -32,6 +34,8 @@ func (t *token) isMedication() bool      { return t.medication != nil }
 func (t *token) isQuantity() bool        { return t.quantity != nil }
 func (t *token) isSide() bool            { return t.side != "" }
 func (t *token) isSentenceEnd() bool     { return t.hasRole(roleSentenceEnd) }
+
+func (t *token) hasSameConcept(other *token) bool { return t.concept == other.concept }
 
 func (t *token) hasDimension(dimension string) bool {
 	return t.isQuantity() && t.quantity.dimension == dimension
@@ -68,7 +72,7 @@ func matchToken(words []string, vocabulary *vocabulary) (match *token, wordCount
 	firstCharacter, _ := utf8.DecodeRuneInString(words[0])
 	switch {
 	case medicationWordCount > listedWordCount:
-		return &token{term: term{concept: medication.Name}, medication: medication}, medicationWordCount
+		return &token{term: term{concept: medication.Name, isMeasurement: medication.IsSupplement}, medication: medication}, medicationWordCount
 	case listed != nil && listed.fixedQuantity != nil:
 		return &token{term: *listed, quantity: new(*listed.fixedQuantity)}, listedWordCount
 	case listed != nil:

@@ -31,7 +31,7 @@ var (
 	// basicChecks need only digits and medication names, so they apply to every language.
 	basicChecks = []check{checkMedications, checkDoses, checkNumbers}
 	// fullChecks need the word lists of both the statement's and the evidence's language.
-	fullChecks = slices.Concat(basicChecks, []check{checkFrequencies, checkLaterality, checkNegation})
+	fullChecks = slices.Concat(basicChecks, []check{checkFrequencies, checkLaterality, checkNegation, checkStoppedMedications})
 )
 
 // Options describes the statement to verify.
@@ -51,12 +51,6 @@ type Verifier struct {
 	transcript         passage
 	tokensBySegment    []passage
 	orders             orderHistory
-}
-
-type parsedText struct {
-	tokens passage
-	// hasVocabulary is true when all of the text is in a language that has word lists.
-	hasVocabulary bool
 }
 
 // New parses segments, which are those of all source encounters in spoken order.
@@ -97,7 +91,7 @@ func (v *Verifier) VerifyStatement(statement domain.Statement, options Options) 
 
 func (v *Verifier) verifyText(text, evidence parsedText, options Options) (reason string) {
 	if reason = compareTexts(text, evidence); reason == "" && options.RequireLatestDose {
-		return checkSuperseded(text, v.orders)
+		return checkSuperseded(text, evidence, v.orders)
 	}
 	return reason
 }

@@ -1,9 +1,6 @@
 package verifier
 
 import (
-	"embed"
-	"fmt"
-	"strconv"
 	"strings"
 
 	"windrow/server/internal/lexicon"
@@ -13,9 +10,6 @@ const (
 	anyLanguage   = "*"
 	minStemLength = 3
 )
-
-//go:embed data/*.txt
-var wordLists embed.FS
 
 var (
 	unitsByName            = loadEnglishUnits()
@@ -35,9 +29,10 @@ type term struct {
 	fixedQuantity *quantity
 	side          string
 	// concept is shared by a content word's inflections, synonyms and translations.
-	concept    string
-	isBodyPart bool
-	isFinding  bool
+	concept       string
+	isBodyPart    bool
+	isFinding     bool
+	isMeasurement bool
 }
 
 // vocabulary holds the word lists of one language.
@@ -90,46 +85,26 @@ func loadVocabulary(language string) *vocabulary {
 	readList("sides", language, func(phrase string, fields []string) {
 		v.addTerm(phrase).side = fields[0]
 	})
-	readList("findings", language, func(phrase string, fields []string) { v.addConcept(phrase, fields[0], false) })
-	readList("body_parts", language, func(phrase string, fields []string) { v.addConcept(phrase, fields[0], true) })
+	v.addConcepts("findings", language, func(t *term) { t.isFinding = true })
+	v.addConcepts("measurements", language, func(t *term) { t.isMeasurement = true })
+	v.addConcepts("body_parts", language, func(t *term) { t.isBodyPart = true })
 	return v
-}
-
-func loadEnglishUnits() map[string]unit {
-	units := map[string]unit{}
-	readList("units", "en", func(phrase string, fields []string) { units[phrase] = buildUnit(fields) })
-	return units
-}
-
-func buildUnit(fields []string) unit {
-	return unit{dimension: fields[0], scale: mustParseFloat(fields[1])}
-}
-
-// readList calls add for each phrase of language, with the fields between the language and the colon.
-func readList(name, language string, add func(phrase string, fields []string)) {
-	content, err := wordLists.ReadFile("data/" + name + ".txt")
-	if err != nil {
-		panic(err)
-	}
-	for _, entry := range lexicon.ParseList(string(content)) {
-		fields := strings.Fields(entry.Key)
-		if fields[0] != language && fields[0] != anyLanguage {
-			continue
-		}
-		for _, phrase := range entry.Phrases {
-			add(phrase, fields[1:])
-		}
-	}
 }
 
 func (v *vocabulary) addTerm(phrase string) *term {
 	return v.terms.Insert(lexicon.SplitWords(phrase))
 }
 
-func (v *vocabulary) addConcept(phrase, concept string, isBodyPart bool) {
-	added := v.addTerm(phrase)
-	added.concept, added.isBodyPart, added.isFinding = concept, isBodyPart, !isBodyPart
-	v.conceptsByStem[v.removeSuffix(phrase)] = term{concept: concept, isBodyPart: isBodyPart, isFinding: !isBodyPart}
+// addConcepts adds each phrase of a list, and its stem, which has none of the phrase's roles.
+func (v *vocabulary) addConcepts(listName, language string, setKind func(*term)) {
+	readList(listName, language, func(phrase string, fields []string) {
+		var stemTerm term
+		for _, added := range []*term{v.addTerm(phrase), &stemTerm} {
+			added.concept = fields[0]
+			setKind(added)
+		}
+		v.conceptsByStem[v.removeSuffix(phrase)] = stemTerm
+	})
 }
 
 // buildContentTerm returns the term of a word that no list has in this exact form.
@@ -143,31 +118,12 @@ func (v *vocabulary) buildContentTerm(word string) term {
 
 func (v *vocabulary) removeSuffix(word string) string {
 	for _, suffix := range v.suffixes {
-		if stem, hasSuffix := strings.CutSuffix(word, suffix); hasSuffix && len(stem) >= minStemLength {
+		stem, hasSuffix := strings.CutSuffix(word, suffix)
+		// "Mass" is no plural.
+		isDoubleS := suffix == "s" && strings.HasSuffix(stem, "s")
+		if hasSuffix && !isDoubleS && len(stem) >= minStemLength {
 			return stem
 		}
 	}
 	return word
-}
-
-func mustParseRole(name string) role {
-	if rolesByName[name] == 0 {
-		panic(fmt.Sprintf("word list has unknown role %q", name))
-	}
-	return rolesByName[name]
-}
-
-func mustParseUnit(name string) unit {
-	if unitsByName[name] == (unit{}) {
-		panic(fmt.Sprintf("word list has unknown unit %q", name))
-	}
-	return unitsByName[name]
-}
-
-func mustParseFloat(text string) float64 {
-	value, err := strconv.ParseFloat(text, 64)
-	if err != nil {
-		panic(err)
-	}
-	return value
 }
