@@ -128,7 +128,7 @@ func TestOversizeClientMessageClosesTheSocket(t *testing.T) {
 func hasSocketGoroutine() bool {
 	var stacks strings.Builder
 	_ = pprof.Lookup("goroutine").WriteTo(&stacks, 2)
-	return strings.Contains(stacks.String(), "StreamEvents")
+	return strings.Contains(stacks.String(), "serveSocket")
 }
 
 // This test is not parallel, because it would see the sockets of other tests.

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 	casesensitivejson "sigs.k8s.io/json"
@@ -17,6 +18,9 @@ const maxBodySizeBytes = 2 << 20
 
 var gzipMagicNumber = []byte{0x1f, 0x8b}
 
+// A new gzip.Reader allocates 40 KB, which is twenty times the usual body.
+var gzipReaders = sync.Pool{New: func() any { return new(gzip.Reader) }}
+
 // readBody returns the decompressed body. It detects gzip by content, because React
 // Native on Android removes Content-Encoding from a request with a binary body.
 func readBody(reader io.Reader) ([]byte, error) {
@@ -24,8 +28,9 @@ func readBody(reader io.Reader) ([]byte, error) {
 	if err != nil || !bytes.HasPrefix(body, gzipMagicNumber) {
 		return body, err
 	}
-	decompressor, err := gzip.NewReader(bytes.NewReader(body))
-	if err != nil {
+	decompressor := gzipReaders.Get().(*gzip.Reader)
+	defer gzipReaders.Put(decompressor)
+	if err := decompressor.Reset(bytes.NewReader(body)); err != nil {
 		return nil, domain.Errorf(domain.CodeInvalidRequest, "body has an invalid gzip header")
 	}
 	return readWithinLimit(decompressor)

@@ -35,19 +35,25 @@ func NewEventHandler(hub *events.Hub, buildCursor func(revision int64) domain.Cu
 	return &EventHandler{hub: hub, buildCursor: buildCursor}
 }
 
-// StreamEvents handles GET /events. Its goroutine is the socket's only writer.
+// StreamEvents handles GET /events. It returns after the handshake, so that an idle socket
+// does not keep the request's buffers and deep stack.
 func (h *EventHandler) StreamEvents(c *gin.Context) {
 	subscription, err := h.hub.Subscribe(c.Request.Context(), getUserID(c), getSession(c).ID)
 	if err != nil {
 		abortWithError(c, err)
 		return
 	}
-	defer h.hub.Unsubscribe(subscription)
-
 	socket := upgradeConnection(c)
 	if socket == nil {
+		h.hub.Unsubscribe(subscription)
 		return
 	}
+	go h.serveSocket(socket, subscription)
+}
+
+// serveSocket is the socket's only writer.
+func (h *EventHandler) serveSocket(socket *websocket.Conn, subscription *events.Subscription) {
+	defer h.hub.Unsubscribe(subscription)
 	defer socket.Close()
 
 	disconnected := make(chan struct{})

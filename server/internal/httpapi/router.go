@@ -8,18 +8,13 @@ import (
 	"slices"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"windrow/server/internal/domain"
 	"windrow/server/internal/openapi"
 )
 
-const (
-	handlerTimeout = 15 * time.Second
-	// A shorter reply fits one packet with or without compression.
-	minCompressedSizeBytes = 1024
-)
+const handlerTimeout = 15 * time.Second
 
 // routesWithOwnTimeout can outlast handlerTimeout by design.
 var routesWithOwnTimeout = []string{
@@ -44,7 +39,7 @@ type Handlers struct {
 type RouterOptions struct {
 	Handlers      Handlers
 	Authenticator Authenticator
-	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For is believed.
+	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For is used.
 	TrustedProxies []string
 	Logger         *slog.Logger
 }
@@ -64,8 +59,7 @@ func NewRouter(options RouterOptions) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
-	// recoverPanics follows compressReplies, which would otherwise send 200 while a panic unwinds.
-	router.Use(logRequests(options.Logger), forbidCaching, compressReplies(), recoverPanics())
+	router.Use(logRequests(options.Logger), forbidCaching, recoverPanics())
 	router.NoRoute(func(c *gin.Context) {
 		abortWithError(c, domain.Errorf(domain.CodeNotFound, "no operation has this method and path"))
 	})
@@ -84,14 +78,6 @@ func NewRouter(options RouterOptions) (*gin.Engine, error) {
 // forbidCaching keeps replies out of proxies and out of the phone's unencrypted HTTP cache.
 func forbidCaching(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
-}
-
-func compressReplies() gin.HandlerFunc {
-	return gzip.Gzip(gzip.DefaultCompression,
-		gzip.WithMinLength(minCompressedSizeBytes),
-		// Compression would break the byte ranges of speech model files.
-		gzip.WithExcludedPaths([]string{"/events", "/speech-models/"}),
-	)
 }
 
 func limitHandlerTime(c *gin.Context) {

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"errors"
 
 	"github.com/jackc/pgx/v5"
 
@@ -36,29 +37,34 @@ type changeSize struct {
 
 // ListChanges returns the first page of userID's changes after since.
 func (s *Store) ListChanges(ctx context.Context, userID string, since domain.Cursor) (domain.ChangePage, error) {
-	userRevision, err := queryOptionalRow(ctx, s.pool, pgx.RowTo[int64], `SELECT revision FROM users WHERE id = $1`, userID)
-	if err != nil {
-		return domain.ChangePage{}, translateError(err)
+	userRevision, sizes, err := s.readChangeSizes(ctx, userID, since.Revision)
+	switch {
+	case err != nil:
+		return domain.ChangePage{}, err
+	case s.predatesRestore(since, userRevision):
+		page, err := s.ListChanges(ctx, userID, domain.Cursor{})
+		page.IsReset = true
+		return page, err
+	case len(sizes) == 0:
+		return domain.ChangePage{Cursor: s.BuildCursor(userRevision)}, nil
+	default:
+		return s.readPage(ctx, userID, since.Revision, findPageEnd(sizes, userRevision))
 	}
-	if userRevision == nil {
-		return domain.ChangePage{}, domain.ErrAccountDeleted
-	}
-	if since == s.BuildCursor(*userRevision) {
-		return domain.ChangePage{Cursor: since}, nil
-	}
-	sinceRevision, isReset := since.Revision, s.predatesRestore(since, *userRevision)
-	if isReset {
-		sinceRevision = 0
-	}
+}
 
-	sizes, err := queryRows(ctx, s.pool, pgx.RowToStructByPos[changeSize],
-		selectChangeSizesSQL, userID, sinceRevision, maxPageRowCount+1)
-	if err != nil {
-		return domain.ChangePage{}, translateError(err)
+// readChangeSizes reads userRevision first, so sizes omits no row at or below it.
+func (s *Store) readChangeSizes(
+	ctx context.Context, userID string, sinceRevision int64,
+) (userRevision int64, sizes []changeSize, err error) {
+	batch := &pgx.Batch{}
+	batch.Queue(`SELECT revision FROM users WHERE id = $1`, userID).QueryRow(scanInto(&userRevision))
+	batch.Queue(selectChangeSizesSQL, userID, sinceRevision, maxPageRowCount+1).
+		Query(collectInto(&sizes, pgx.RowToStructByPos[changeSize]))
+	err = s.pool.SendBatch(ctx, batch).Close()
+	if errors.Is(err, pgx.ErrNoRows) {
+		err = domain.ErrAccountDeleted
 	}
-	page, err := s.readPage(ctx, userID, sinceRevision, findPageEnd(sizes, *userRevision))
-	page.IsReset = isReset
-	return page, translateError(err)
+	return userRevision, sizes, translateError(err)
 }
 
 // BuildCursor returns the cursor of a device that has every change up to revision.
@@ -100,5 +106,5 @@ func (s *Store) readPage(ctx context.Context, userID string, sinceRevision, last
 	batch.Queue(`SELECT EXISTS (SELECT FROM users WHERE id = $1 AND revision > $2)`, userID, lastRevision).
 		QueryRow(scanInto(&page.HasMore))
 	err := s.pool.SendBatch(ctx, batch).Close()
-	return page, err
+	return page, translateError(err)
 }

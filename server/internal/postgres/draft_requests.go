@@ -30,8 +30,8 @@ func scanDraftJob(row pgx.CollectableRow) (domain.DraftJob, error) {
 
 // CreateDraftJob stores request, unless its key exists.
 func (s *Store) CreateDraftJob(ctx context.Context, request domain.DraftRequest) error {
-	return s.WithUserLock(ctx, request.UserID, func(tx *UserTx) error {
-		if _, err := tx.GetEncounter(ctx, request.EncounterID); err != nil {
+	return s.runWithUserLock(ctx, request.UserID, func(tx *userTx) error {
+		if _, err := tx.getEncounter(ctx, request.EncounterID); err != nil {
 			return err
 		}
 		_, err := tx.conn.Exec(ctx, `
@@ -96,7 +96,7 @@ func (s *Store) DeleteDraftJob(ctx context.Context, job domain.DraftJob) error {
 // CommitDraft finishes job and saves note in one transaction. It discards note when the
 // stored one was edited, finalized or deleted after the request.
 func (s *Store) CommitDraft(ctx context.Context, job domain.DraftJob, note domain.Note) error {
-	return s.WithUserLock(ctx, job.UserID, func(tx *UserTx) error {
+	return s.runWithUserLock(ctx, job.UserID, func(tx *userTx) error {
 		// Deleting the encounter deletes this row, so a missing row also covers the encounter's tombstone.
 		requestedAtRevision, err := queryOptionalRow(ctx, tx.conn, pgx.RowTo[int64],
 			`UPDATE draft_requests SET is_finished = true WHERE `+isLatestAttempt+` RETURNING requested_at_revision`,
@@ -110,13 +110,14 @@ func (s *Store) CommitDraft(ctx context.Context, job domain.DraftJob, note domai
 		if err != nil {
 			return err
 		}
-		if hasTombstone, err := tx.HasTombstone(ctx, domain.EntityNote, note.ID); err != nil || hasTombstone {
+		if hasTombstone, err := tx.hasTombstone(ctx, domain.EntityNote, note.ID); err != nil || hasTombstone {
 			return err
 		}
-		storedNote, err := tx.FindNote(ctx, note.ID)
+		storedNote, err := tx.findNote(ctx, note.ID)
 		if err != nil || !job.CanReplace(storedNote) {
 			return err
 		}
-		return tx.SaveNote(ctx, note)
+		tx.saveNote(note)
+		return nil
 	})
 }

@@ -12,8 +12,8 @@ func (s *Store) ReadDraftSources(
 	ctx context.Context, request domain.DraftRequest, spansAdmission bool,
 ) (domain.DraftSources, error) {
 	var sources domain.DraftSources
-	err := s.WithUserLock(ctx, request.UserID, func(tx *UserTx) error {
-		user, err := tx.GetUser(ctx)
+	err := s.runWithUserLock(ctx, request.UserID, func(tx *userTx) error {
+		user, err := getUser(ctx, tx.conn, tx.userID)
 		if err != nil {
 			return err
 		}
@@ -29,7 +29,7 @@ func (s *Store) ReadDraftSources(
 			}
 			sources.Visits = append(sources.Visits, domain.Visit{Encounter: encounter, Segments: segments})
 		}
-		sources.StoredNote, err = tx.FindNote(ctx, request.GetNoteID())
+		sources.StoredNote, err = tx.findNote(ctx, request.GetNoteID())
 		return err
 	})
 	return sources, err
@@ -37,8 +37,7 @@ func (s *Store) ReadDraftSources(
 
 // GetRequestedNote returns the stored note of request, or CodeDeleted when there is none.
 func (s *Store) GetRequestedNote(ctx context.Context, request domain.DraftRequest) (domain.Note, error) {
-	note, err := queryOptionalRow(ctx, s.pool, scanNote,
-		`SELECT `+noteColumns+` FROM notes WHERE user_id = $1 AND id = $2`, request.UserID, request.GetNoteID())
+	note, err := queryOptionalRow(ctx, s.pool, scanNote, selectNoteSQL, request.UserID, request.GetNoteID())
 	if err != nil {
 		return domain.Note{}, translateError(err)
 	}
@@ -48,8 +47,8 @@ func (s *Store) GetRequestedNote(ctx context.Context, request domain.DraftReques
 	return *note, nil
 }
 
-func (tx *UserTx) listSourceEncounters(ctx context.Context, encounterID string, spansAdmission bool) ([]domain.Encounter, error) {
-	encounter, err := tx.GetEncounter(ctx, encounterID)
+func (tx *userTx) listSourceEncounters(ctx context.Context, encounterID string, spansAdmission bool) ([]domain.Encounter, error) {
+	encounter, err := tx.getEncounter(ctx, encounterID)
 	if err != nil {
 		return nil, err
 	}
@@ -63,7 +62,7 @@ func (tx *UserTx) listSourceEncounters(ctx context.Context, encounterID string, 
 		tx.userID, encounter.AdmissionID, encounter.StartedAt, encounter.ID)
 }
 
-func (tx *UserTx) listSegmentsInSpokenOrder(ctx context.Context, encounterID string) ([]domain.TranscriptSegment, error) {
+func (tx *userTx) listSegmentsInSpokenOrder(ctx context.Context, encounterID string) ([]domain.TranscriptSegment, error) {
 	return queryRows(ctx, tx.conn, scanSegment, `
 		SELECT `+segmentColumns+` FROM segments
 		WHERE user_id = $1 AND encounter_id = $2

@@ -22,7 +22,7 @@ func scanEncounter(row pgx.CollectableRow) (domain.Encounter, error) {
 func (s *Store) UpsertEncounter(ctx context.Context, userID string, uploaded domain.Encounter) (domain.Encounter, error) {
 	uploaded.UserID = userID
 	winner := uploaded
-	err := s.WithUserLock(ctx, userID, func(tx *UserTx) error {
+	err := s.runWithUserLock(ctx, userID, func(tx *userTx) error {
 		stored, err := tx.findEncounter(ctx, uploaded.ID)
 		if err != nil {
 			return err
@@ -31,13 +31,14 @@ func (s *Store) UpsertEncounter(ctx context.Context, userID string, uploaded dom
 			winner = *stored
 			return nil
 		}
-		return tx.saveEncounter(ctx, uploaded)
+		tx.saveEncounter(uploaded)
+		return nil
 	})
 	return winner, err
 }
 
-// GetEncounter fails with CodeDeleted when id has a tombstone, and with CodeNotFound when it is unknown.
-func (tx *UserTx) GetEncounter(ctx context.Context, id string) (domain.Encounter, error) {
+// getEncounter fails with CodeDeleted when id has a tombstone, and with CodeNotFound when it is unknown.
+func (tx *userTx) getEncounter(ctx context.Context, id string) (domain.Encounter, error) {
 	encounter, err := tx.findEncounter(ctx, id)
 	if err != nil {
 		return domain.Encounter{}, err
@@ -49,7 +50,7 @@ func (tx *UserTx) GetEncounter(ctx context.Context, id string) (domain.Encounter
 }
 
 // findEncounter returns nil when id is unknown, and fails with CodeDeleted when it has a tombstone.
-func (tx *UserTx) findEncounter(ctx context.Context, id string) (*domain.Encounter, error) {
+func (tx *userTx) findEncounter(ctx context.Context, id string) (*domain.Encounter, error) {
 	encounter, err := queryOptionalRow(ctx, tx.conn, scanEncounter,
 		`SELECT `+encounterColumns+` FROM encounters WHERE user_id = $1 AND id = $2`, tx.userID, id)
 	if err != nil || encounter != nil {
@@ -58,8 +59,8 @@ func (tx *UserTx) findEncounter(ctx context.Context, id string) (*domain.Encount
 	return nil, tx.requireNoTombstone(ctx, domain.EntityEncounter, id)
 }
 
-func (tx *UserTx) saveEncounter(ctx context.Context, e domain.Encounter) error {
-	_, err := tx.conn.Exec(ctx, `
+func (tx *userTx) saveEncounter(e domain.Encounter) {
+	tx.pendingWrites.Queue(`
 		INSERT INTO encounters (`+encounterColumns+`, revision)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
 		ON CONFLICT (user_id, id) DO UPDATE SET
@@ -69,5 +70,4 @@ func (tx *UserTx) saveEncounter(ctx context.Context, e domain.Encounter) error {
 		tx.userID, e.ID, e.PatientLabel, e.Setting, e.Reason, e.SpokenLanguages, e.Status,
 		e.StartedAt, e.EndedAt, e.DurationSec, e.AdmissionID,
 		e.FailedChunkCount, e.UpdatedAt, tx.allocateRevision())
-	return err
 }

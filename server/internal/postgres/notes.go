@@ -11,6 +11,8 @@ import (
 const noteColumns = `id, encounter_id, type, language, sections, status, version, model_request_id,
 	drafted_at, source_encounter_ids, transcript_version, reading_grade, omitted_medications, updated_at`
 
+const selectNoteSQL = `SELECT ` + noteColumns + ` FROM notes WHERE user_id = $1 AND id = $2`
+
 func scanNote(row pgx.CollectableRow) (domain.Note, error) {
 	var n domain.Note
 	err := row.Scan(&n.ID, &n.EncounterID, &n.Type, &n.Language, &n.Sections, &n.Status, &n.Version, &n.ModelRequestID,
@@ -21,14 +23,14 @@ func scanNote(row pgx.CollectableRow) (domain.Note, error) {
 // UpsertNote stores uploaded if its UpdatedAt is the newest, and returns the row that won.
 func (s *Store) UpsertNote(ctx context.Context, userID string, uploaded domain.Note) (domain.Note, error) {
 	winner := uploaded
-	err := s.WithUserLock(ctx, userID, func(tx *UserTx) error {
-		if _, err := tx.GetEncounter(ctx, uploaded.EncounterID); err != nil {
+	err := s.runWithUserLock(ctx, userID, func(tx *userTx) error {
+		if _, err := tx.getEncounter(ctx, uploaded.EncounterID); err != nil {
 			return err
 		}
 		if err := tx.requireNoTombstone(ctx, domain.EntityNote, uploaded.ID); err != nil {
 			return err
 		}
-		stored, err := tx.FindNote(ctx, uploaded.ID)
+		stored, err := tx.findNote(ctx, uploaded.ID)
 		if err != nil {
 			return err
 		}
@@ -36,20 +38,20 @@ func (s *Store) UpsertNote(ctx context.Context, userID string, uploaded domain.N
 			winner = *stored
 			return nil
 		}
-		return tx.SaveNote(ctx, uploaded)
+		tx.saveNote(uploaded)
+		return nil
 	})
 	return winner, err
 }
 
-// FindNote returns nil when the user has no note with id.
-func (tx *UserTx) FindNote(ctx context.Context, id string) (*domain.Note, error) {
-	return queryOptionalRow(ctx, tx.conn, scanNote,
-		`SELECT `+noteColumns+` FROM notes WHERE user_id = $1 AND id = $2`, tx.userID, id)
+// findNote returns nil when the user has no note with id.
+func (tx *userTx) findNote(ctx context.Context, id string) (*domain.Note, error) {
+	return queryOptionalRow(ctx, tx.conn, scanNote, selectNoteSQL, tx.userID, id)
 }
 
-// SaveNote writes n with a new revision, whatever is stored.
-func (tx *UserTx) SaveNote(ctx context.Context, n domain.Note) error {
-	_, err := tx.conn.Exec(ctx, `
+// saveNote writes n with a new revision, whatever is stored.
+func (tx *userTx) saveNote(n domain.Note) {
+	tx.pendingWrites.Queue(`
 		INSERT INTO notes (user_id, `+noteColumns+`, revision)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
 		ON CONFLICT (user_id, id) DO UPDATE SET
@@ -59,5 +61,4 @@ func (tx *UserTx) SaveNote(ctx context.Context, n domain.Note) error {
 		tx.userID, n.ID, n.EncounterID, n.Type, n.Language, n.Sections, n.Status, n.Version, n.ModelRequestID,
 		n.DraftedAt, n.SourceEncounterIDs, n.TranscriptVersion, n.ReadingGrade,
 		n.OmittedMedications, n.UpdatedAt, tx.allocateRevision())
-	return err
 }

@@ -25,7 +25,7 @@ func (s *Store) UpsertSegments(
 	ctx context.Context, userID, encounterID string, uploaded []domain.TranscriptSegment,
 ) (domain.SegmentBatchResult, error) {
 	var result domain.SegmentBatchResult
-	err := s.WithUserLock(ctx, userID, func(tx *UserTx) error {
+	err := s.runWithUserLock(ctx, userID, func(tx *userTx) error {
 		stored, err := tx.getStoredSegments(ctx, encounterID, uploaded)
 		if err != nil {
 			return err
@@ -33,12 +33,13 @@ func (s *Store) UpsertSegments(
 		if result, err = domain.MergeSegments(stored, uploaded); err != nil {
 			return err
 		}
-		return tx.saveSegments(ctx, result.Accepted)
+		tx.saveSegments(result.Accepted)
+		return nil
 	})
 	return result, err
 }
 
-func (tx *UserTx) getStoredSegments(
+func (tx *userTx) getStoredSegments(
 	ctx context.Context, encounterID string, uploaded []domain.TranscriptSegment,
 ) (domain.StoredSegments, error) {
 	ids := make([]string, len(uploaded))
@@ -53,25 +54,28 @@ func (tx *UserTx) getStoredSegments(
 		SELECT EXISTS (SELECT FROM encounters WHERE user_id = $1 AND id = $2),
 			(SELECT count(*) FROM segments WHERE user_id = $1 AND encounter_id = $2)`,
 		tx.userID, encounterID).QueryRow(scanInto(&hasEncounter, &stored.EncounterSegmentCount))
-	batch.Queue(`SELECT `+segmentColumns+` FROM segments WHERE user_id = $1 AND id = ANY($2)`,
+	// These subqueries force one index lookup per id. With id = ANY, a plan cached while the
+	// table was small reads all of it.
+	batch.Queue(`
+		SELECT stored.* FROM unnest($2::text[]) AS uploaded (id),
+		LATERAL (SELECT `+segmentColumns+` FROM segments WHERE user_id = $1 AND id = uploaded.id LIMIT 1) AS stored`,
 		tx.userID, ids).Query(collectInto(&stored.Segments, scanSegment))
-	// With id = ANY, the planner may read all of the user's tombstones.
 	batch.Queue(`
 		SELECT id FROM unnest($3::text[]) AS uploaded (id)
 		WHERE (SELECT true FROM tombstones WHERE user_id = $1 AND entity = $2 AND id = uploaded.id)`,
 		tx.userID, domain.EntitySegment, ids).Query(collectInto(&stored.DeletedIDs, pgx.RowTo[string]))
 	err := tx.conn.SendBatch(ctx, batch).Close()
 	if err == nil && !hasEncounter {
-		// GetEncounter's error tells a deleted encounter from an unknown one.
-		_, err = tx.GetEncounter(ctx, encounterID)
+		// getEncounter's error tells a deleted encounter from an unknown one.
+		_, err = tx.getEncounter(ctx, encounterID)
 	}
 	return stored, err
 }
 
 // saveSegments sends one array per column, so a batch of any size is one statement.
-func (tx *UserTx) saveSegments(ctx context.Context, segments []domain.TranscriptSegment) error {
+func (tx *userTx) saveSegments(segments []domain.TranscriptSegment) {
 	if len(segments) == 0 {
-		return nil
+		return
 	}
 	var (
 		ids, encounterIDs, speakers, languages, texts, sources []string
@@ -92,7 +96,7 @@ func (tx *UserTx) saveSegments(ctx context.Context, segments []domain.Transcript
 		updateTimes = append(updateTimes, segment.UpdatedAt)
 		revisions = append(revisions, tx.allocateRevision())
 	}
-	_, err := tx.conn.Exec(ctx, `
+	tx.pendingWrites.Queue(`
 		INSERT INTO segments (user_id, `+segmentColumns+`, revision)
 		SELECT $1, * FROM unnest($2::text[], $3::text[], $4::integer[], $5::integer[], $6::integer[],
 			$7::text[], $8::text[], $9::text[], $10::text[], $11::timestamptz[], $12::bigint[])
@@ -102,5 +106,4 @@ func (tx *UserTx) saveSegments(ctx context.Context, segments []domain.Transcript
 			source = excluded.source, updated_at = excluded.updated_at, revision = excluded.revision`,
 		tx.userID, ids, encounterIDs, indexes, startTimesMs, endTimesMs,
 		speakers, languages, texts, sources, updateTimes, revisions)
-	return err
 }

@@ -3,8 +3,6 @@ package postgres
 import (
 	"context"
 
-	"github.com/jackc/pgx/v5"
-
 	"windrow/server/internal/domain"
 )
 
@@ -18,20 +16,19 @@ var deleteSQLByEntity = map[domain.Entity]string{
 // DeleteRow replaces a row with a tombstone. An unknown id gets one too, since a delete
 // can overtake the row's first upload. Repeating it changes nothing.
 func (s *Store) DeleteRow(ctx context.Context, userID string, entity domain.Entity, id string) error {
-	return s.WithUserLock(ctx, userID, func(tx *UserTx) error {
-		if hasTombstone, err := tx.HasTombstone(ctx, entity, id); err != nil || hasTombstone {
+	return s.runWithUserLock(ctx, userID, func(tx *userTx) error {
+		if hasTombstone, err := tx.hasTombstone(ctx, entity, id); err != nil || hasTombstone {
 			return err
 		}
-		batch := &pgx.Batch{}
-		batch.Queue(deleteSQLByEntity[entity], userID, id)
-		batch.Queue(`INSERT INTO tombstones (user_id, entity, id, revision) VALUES ($1, $2, $3, $4)`,
+		tx.pendingWrites.Queue(deleteSQLByEntity[entity], userID, id)
+		tx.pendingWrites.Queue(`INSERT INTO tombstones (user_id, entity, id, revision) VALUES ($1, $2, $3, $4)`,
 			userID, entity, id, tx.allocateRevision())
-		return tx.conn.SendBatch(ctx, batch).Close()
+		return nil
 	})
 }
 
-// HasTombstone reports whether the row itself was deleted, whatever happened to its encounter.
-func (tx *UserTx) HasTombstone(ctx context.Context, entity domain.Entity, id string) (bool, error) {
+// hasTombstone reports whether the row itself was deleted, whatever happened to its encounter.
+func (tx *userTx) hasTombstone(ctx context.Context, entity domain.Entity, id string) (bool, error) {
 	var hasTombstone bool
 	err := tx.conn.QueryRow(ctx,
 		`SELECT EXISTS (SELECT FROM tombstones WHERE user_id = $1 AND entity = $2 AND id = $3)`,
@@ -39,8 +36,8 @@ func (tx *UserTx) HasTombstone(ctx context.Context, entity domain.Entity, id str
 	return hasTombstone, err
 }
 
-func (tx *UserTx) requireNoTombstone(ctx context.Context, entity domain.Entity, id string) error {
-	hasTombstone, err := tx.HasTombstone(ctx, entity, id)
+func (tx *userTx) requireNoTombstone(ctx context.Context, entity domain.Entity, id string) error {
+	hasTombstone, err := tx.hasTombstone(ctx, entity, id)
 	if hasTombstone {
 		return domain.NewDeletedError(entity, id)
 	}

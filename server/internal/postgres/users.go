@@ -37,11 +37,6 @@ func getUser(ctx context.Context, db querier, userID string) (domain.User, error
 	return queryUser(ctx, db, `SELECT `+userColumns+` FROM users WHERE id = $1`, userID)
 }
 
-// GetUser returns the user whose row is locked.
-func (tx *UserTx) GetUser(ctx context.Context) (domain.User, error) {
-	return getUser(ctx, tx.conn, tx.userID)
-}
-
 // AccountStore reads and writes users, sessions, sign-in codes and rate limit windows.
 type AccountStore struct {
 	pool *pgxpool.Pool

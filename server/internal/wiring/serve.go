@@ -7,6 +7,8 @@ import (
 	"net/http"
 	"sync"
 	"time"
+
+	"windrow/server/internal/httpapi"
 )
 
 const (
@@ -23,12 +25,16 @@ const (
 // in progress finish, closes the sockets, and stops the background loops.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	defer s.closeConnections()
+	handler, err := httpapi.CompressReplies(s.Router)
+	if err != nil {
+		return err
+	}
 	// The loops stop last, so that a request in progress still gets its draft.
 	stopBackgroundLoops := s.startBackgroundLoops()
 	defer stopBackgroundLoops()
 
 	httpServer := &http.Server{
-		Handler:           s.Router,
+		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       transferTimeout,
 		WriteTimeout:      transferTimeout,

@@ -1,0 +1,24 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/klauspost/compress/gzhttp"
+)
+
+// A shorter reply fits one packet with or without compression.
+const minCompressedSizeBytes = 1024
+
+// CompressReplies gzips the JSON replies of handler. Compression would break the byte
+// ranges of speech model files.
+func CompressReplies(handler http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json"}),
+		gzhttp.MinSize(minCompressedSizeBytes),
+		gzhttp.EnableZstd(false),
+	)
+	if err != nil {
+		return nil, err
+	}
+	return wrapHandler(handler), nil
+}
