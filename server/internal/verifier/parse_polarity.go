@@ -51,9 +51,11 @@ func (s scope) isEndedBy(tokens passage, index int) bool {
 	token := tokens[index]
 	// The "no" of "No, I have a cough" answers a question and governs nothing.
 	isAfterAnswer := index == s.cueIndex+1 && tokens[s.cueIndex].hasRole(roleNo)
+	isAfterOneWordSegment := token.segmentIndex != tokens[s.cueIndex].segmentIndex &&
+		tokens.getToken(s.cueIndex-1).segmentIndex != tokens[s.cueIndex].segmentIndex
 	isAfterTrailingCue := index == s.cueIndex+1 && tokens[s.cueIndex].hasRole(roleTrailing)
 	return token.hasRole(roleSentenceEnd|roleContrast|roleCorrection) ||
-		(isAfterAnswer && token.hasRole(roleComma|roleClauseStart)) ||
+		(isAfterAnswer && (isAfterOneWordSegment || token.hasRole(roleComma|roleClauseStart))) ||
 		(isAfterTrailingCue && token.hasRole(rolePreposition|roleComma|roleAnd)) ||
 		(s.contentWordCount > 0 && token.hasRole(roleClauseStart|roleAffirmation|roleResumption)) ||
 		(s.contentWordCount > 0 && isImperativeAt(tokens, index)) ||

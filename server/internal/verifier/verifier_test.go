@@ -38,6 +38,12 @@ func TestAnswerWithTheWrongSpeakerStillNegatesTheQuestion(t *testing.T) {
 	assert.Equal(t, ReasonNegation, verifyWithCitations(segments, "Reports chest pain.", "0", "1"))
 }
 
+func TestAnswerWithTheWrongSpeakerDoesNotNegateTheNextSegment(t *testing.T) {
+	segments := buildMonologue("any fever | no | just some tylenol")
+
+	assert.Equal(t, supported, verifyWithCitations(segments, "Takes Tylenol.", "2"))
+}
+
 func TestUncitedCorrectionStillWins(t *testing.T) {
 	segments := buildMonologue("Lisinopril twenty milligrams. | No, make that ten.")
 
