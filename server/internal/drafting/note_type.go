@@ -39,6 +39,8 @@ type SectionDefinition struct {
 	Headings Translations `json:"headings"`
 	// ListsCurrentMedications makes a superseded dose unsupported in this section.
 	ListsCurrentMedications bool `json:"listsCurrentMedications"`
+	// IsHistory marks a section of past events, which a much later part of the transcript leaves true.
+	IsHistory bool `json:"isHistory"`
 }
 
 // NoteType is notetypes/<type>.json with its prompt, notetypes/<type>.txt.

@@ -15,8 +15,10 @@ import (
 
 const (
 	// callTimeout ends a call to a model that hangs.
-	callTimeout      = 3 * time.Minute
-	maxResponseBytes = 4 << 20
+	callTimeout = 3 * time.Minute
+	// idleConnectionTimeout is short because a call fails if the model's server closes a connection as it is reused.
+	idleConnectionTimeout = 4 * time.Second
+	maxResponseBytes      = 4 << 20
 )
 
 type chatRequest struct {
@@ -38,18 +40,9 @@ type responseFormat struct {
 	JSONSchema namedSchema `json:"json_schema"`
 }
 
-type chatResponse struct {
-	Choices []struct {
-		Message      chatMessage `json:"message"`
-		FinishReason string      `json:"finish_reason"`
-	} `json:"choices"`
-	Usage struct {
-		PromptTokens int `json:"prompt_tokens"`
-	} `json:"usage"`
-}
-
-// httpClient follows no redirect, so a transcript goes only to the configured address.
+// httpClient follows no redirect and ignores HTTP_PROXY, so a transcript goes only to the configured address.
 var httpClient = &http.Client{
+	Transport:     &http.Transport{Proxy: nil, IdleConnTimeout: idleConnectionTimeout},
 	CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 }
 
@@ -96,41 +89,6 @@ func (d *Drafter) postChatRequest(ctx context.Context, chat chatRequest) (status
 	defer response.Body.Close()
 	body, err = io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
 	return response.StatusCode, body, err
-}
-
-// describeErrorResponse reads only numbers from body, because its text can quote the note.
-func describeErrorResponse(statusCode int, body []byte) error {
-	var response struct {
-		Error struct {
-			PromptTokens  int `json:"n_prompt_tokens"`
-			ContextTokens int `json:"n_ctx"`
-		} `json:"error"`
-	}
-	if json.Unmarshal(body, &response) == nil && response.Error.ContextTokens > 0 {
-		return newModelError("the prompt has %d tokens and the model's context holds %d; lower LLM_CONTEXT_TOKENS",
-			response.Error.PromptTokens, response.Error.ContextTokens)
-	}
-	return newModelError("the model replied with status %d", statusCode)
-}
-
-func parseChatResponse(body []byte, minPromptTokens int) (string, error) {
-	var response chatResponse
-	if json.Unmarshal(body, &response) != nil || len(response.Choices) == 0 {
-		return "", newModelError("the response is not a chat completion")
-	}
-	// Ollama drops the beginning of an overlong prompt without an error. Zero means that usage is not reported.
-	if promptTokens := response.Usage.PromptTokens; promptTokens > 0 && promptTokens < minPromptTokens {
-		return "", newModelError("the model read %d of at least %d prompt tokens; its context is below LLM_CONTEXT_TOKENS",
-			promptTokens, minPromptTokens)
-	}
-	switch choice := response.Choices[0]; choice.FinishReason {
-	case "stop":
-		return choice.Message.Content, nil
-	case "length":
-		return "", newModelError("the reply was cut off at max_tokens, which follows LLM_CONTEXT_TOKENS")
-	default:
-		return "", newModelError("finish_reason is not stop")
-	}
 }
 
 func newModelError(format string, arguments ...any) error {

@@ -2,9 +2,7 @@ package llm
 
 import (
 	"context"
-	"fmt"
 	"slices"
-	"strings"
 
 	"windrow/server/internal/domain"
 	"windrow/server/internal/drafting"
@@ -20,8 +18,9 @@ func (d *Drafter) Draft(
 	// One blank statement makes the prompt include its instructions about earlier statements.
 	dataTokenLimit := d.getPromptTokenLimit() - estimateMaxTokens(run.buildPrompt(nil, make([]drafting.SectionStatement, 1)))
 
-	var statements []drafting.SectionStatement
+	var settledStatements, statements []drafting.SectionStatement
 	for lines := run.transcript.lines; len(lines) > 0; {
+		settledStatements, statements = settleHistory(settledStatements, statements, noteType, dataTokenLimit/2)
 		statementTokenLimit := min(estimateStatementTokens(statements...), dataTokenLimit/2)
 		window := lines[:countFittingLines(lines, dataTokenLimit-statementTokenLimit)]
 		if len(window) == 0 {
@@ -33,7 +32,7 @@ func (d *Drafter) Draft(
 		}
 		lines = skipWindow(lines, len(window))
 	}
-	return statements, nil
+	return append(settledStatements, statements...), nil
 }
 
 // skipWindow returns the lines that remain. They begin with the window's last line,
@@ -94,49 +93,11 @@ func (r draftRun) listStatements(reply draftReply) []drafting.SectionStatement {
 	for _, section := range r.noteType.Sections {
 		for _, statement := range reply.Sections[section.Key] {
 			statements = append(statements, drafting.SectionStatement{SectionKey: section.Key, Statement: domain.Statement{
-				Text:       statement.Text,
-				ReviewText: statement.ReviewText,
+				Text:       unescapeData(statement.Text),
+				ReviewText: unescapeData(statement.ReviewText),
 				SegmentIDs: r.transcript.resolveCitations(statement.Citations),
 			}})
 		}
 	}
 	return statements
-}
-
-// splitStatements returns at least one batch. Each fits tokenLimit, unless it is a single statement.
-func splitStatements(statements []drafting.SectionStatement, tokenLimit int) [][]drafting.SectionStatement {
-	var batches [][]drafting.SectionStatement
-	var batch []drafting.SectionStatement
-	tokenCount := 0
-	for _, statement := range statements {
-		if len(batch) > 0 && tokenCount+estimateStatementTokens(statement) > tokenLimit {
-			batches = append(batches, batch)
-			batch, tokenCount = nil, 0
-		}
-		batch = append(batch, statement)
-		tokenCount += estimateStatementTokens(statement)
-	}
-	return append(batches, batch)
-}
-
-// estimateStatementTokens allows for the longest number, so that the result holds in any batch.
-func estimateStatementTokens(statements ...drafting.SectionStatement) int {
-	const longestNumber = 999
-	tokenCount := 0
-	for _, statement := range statements {
-		tokenCount += estimateMaxTokens(formatStatement(longestNumber, statement))
-	}
-	return tokenCount
-}
-
-func formatEarlierStatements(statements []drafting.SectionStatement) string {
-	var text strings.Builder
-	for index, statement := range statements {
-		text.WriteString(formatStatement(index+1, statement))
-	}
-	return text.String()
-}
-
-func formatStatement(number int, statement drafting.SectionStatement) string {
-	return fmt.Sprintf("%d. %s: %s\n", number, statement.SectionKey, escapeData(statement.Text))
 }

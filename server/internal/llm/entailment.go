@@ -49,7 +49,7 @@ func selectEntailmentBatch(
 }
 
 func buildEntailmentPrompt(transcript numberedTranscript, statements []drafting.SectionStatement) string {
-	isCited := map[int]bool{}
+	var lineNumbers []int
 	var statementsText strings.Builder
 	for index, statement := range statements {
 		statementsText.WriteString(formatStatement(index+1, statement))
@@ -59,20 +59,14 @@ func buildEntailmentPrompt(transcript numberedTranscript, statements []drafting.
 		statementsText.WriteString("   Cites:")
 		for _, segmentID := range statement.SegmentIDs {
 			number := transcript.numbersBySegmentID[segmentID]
-			isCited[number] = true
+			// The adjacent lines can hold the question of a "No.", or the answer or correction of the cited line.
+			lineNumbers = append(lineNumbers, number-1, number, number+1)
 			fmt.Fprintf(&statementsText, " [%d]", number)
 		}
 		statementsText.WriteString("\n")
 	}
-	// The line before a cited one is included too: "No." means nothing without its question.
-	var lines []transcriptLine
-	for _, line := range transcript.lines {
-		if isCited[line.number] || isCited[line.number+1] {
-			lines = append(lines, line)
-		}
-	}
 	return mustRenderPrompt(entailmentTemplate, entailmentPromptValues{
-		Transcript: formatLines(lines),
+		Transcript: formatLines(transcript.selectLines(lineNumbers)),
 		Statements: statementsText.String(),
 	})
 }

@@ -25,12 +25,12 @@ func checkEntailment(t *testing.T, transcript drafting.Transcript, statements ..
 	return verdicts, endpoint.ListCalls()
 }
 
-func TestCheckEntailmentSendsOnlyTheCitedLineAndTheOneBefore(t *testing.T) {
-	transcript := buildTranscript("Hello.", "Any chest pain?", "No.", "Goodbye.")
+func TestCheckEntailmentSendsOnlyTheCitedLineAndThoseNextToIt(t *testing.T) {
+	transcript := buildTranscript("Hello.", "Any chest pain?", "No.", "Good.", "Goodbye.")
 
 	_, calls := checkEntailment(t, transcript, buildStatement("Denies chest pain.", "segment-3"))
 
-	assert.Contains(t, calls[0].GetPrompt(), "08:30\n[2] patient: Any chest pain?\n[3] patient: No.\n</transcript>")
+	assert.Contains(t, calls[0].GetPrompt(), "08:30\n[2] patient: Any chest pain?\n[3] patient: No.\n[4] patient: Good.\n</transcript>")
 }
 
 func TestCheckEntailmentSendsBothLanguagesAsData(t *testing.T) {
@@ -60,9 +60,9 @@ func TestCheckEntailmentKeepsVerdictsInOrderAcrossBatchesThatFitTheContext(t *te
 }
 
 func TestCheckEntailmentRejectsAStatementWhoseCitationsExceedTheContext(t *testing.T) {
-	transcript := buildTranscript("The cough is better.", strings.Repeat("咳", 4000))
+	transcript := buildTranscript("The cough is better.", "Good.", strings.Repeat("咳", 4000))
 
-	verdicts, _ := checkEntailment(t, transcript, buildStatement("Cough.", "segment-2"), buildStatement("Cough improved.", "segment-1"))
+	verdicts, _ := checkEntailment(t, transcript, buildStatement("Cough.", "segment-3"), buildStatement("Cough improved.", "segment-1"))
 
 	assert.Equal(t, []bool{false, true}, verdicts)
 }

@@ -2,7 +2,6 @@ package llm
 
 import (
 	_ "embed" // The prompts are embedded strings.
-	"regexp"
 	"strings"
 	"text/template"
 
@@ -22,10 +21,6 @@ var (
 
 	draftTemplate      = template.Must(template.New("draft").Parse(draftPromptSource))
 	entailmentTemplate = template.Must(template.New("entailment").Parse(entailmentPromptSource))
-
-	markupEscaper = strings.NewReplacer("<", "&lt;", "[", "(", "]", ")")
-	// escapedComparisonPattern matches the "<" of "BP <140", which cannot open a tag.
-	escapedComparisonPattern = regexp.MustCompile(`&lt;([ =]*\.?\d)`)
 )
 
 type draftPromptValues struct {
@@ -47,12 +42,6 @@ func mustRenderPrompt(promptTemplate *template.Template, values any) string {
 		panic(err)
 	}
 	return prompt.String()
-}
-
-// escapeData keeps text inside its line of a prompt. The result cannot close a delimiter,
-// imitate a numbered line, or hold a chat template's token such as <|im_end|> or [INST].
-func escapeData(text string) string {
-	return escapedComparisonPattern.ReplaceAllString(markupEscaper.Replace(drafting.FlattenText(text)), "<$1")
 }
 
 // describeLanguage returns "Mexican Spanish (es-MX)" for es-MX, and "" for "".

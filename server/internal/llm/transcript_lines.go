@@ -15,7 +15,6 @@ const maxLineTokens = 200
 // A transcriptLine is a segment as the model reads it. A long segment becomes
 // several lines with the same number.
 type transcriptLine struct {
-	number      int
 	visitHeader string
 	text        string
 }
@@ -24,12 +23,13 @@ type transcriptLine struct {
 // than a segment id, and a model copies it more reliably.
 type numberedTranscript struct {
 	lines              []transcriptLine
+	linesByNumber      map[int][]transcriptLine
 	segmentIDs         []string
 	numbersBySegmentID map[string]int
 }
 
 func numberTranscript(transcript drafting.Transcript) numberedTranscript {
-	numbered := numberedTranscript{numbersBySegmentID: map[string]int{}}
+	numbered := numberedTranscript{linesByNumber: map[int][]transcriptLine{}, numbersBySegmentID: map[string]int{}}
 	for visitIndex, visit := range transcript.Visits {
 		visitHeader := formatVisitHeader(visit, visitIndex+1, len(transcript.Visits))
 		if len(visit.Segments) == 0 {
@@ -42,8 +42,9 @@ func numberTranscript(transcript drafting.Transcript) numberedTranscript {
 			numbered.numbersBySegmentID[segment.ID] = number
 			for _, part := range splitText(escapeData(segment.Text), maxLineTokens) {
 				text := fmt.Sprintf("[%d] %s: %s\n", number, describeSpeaker(segment), strings.TrimSpace(part))
-				numbered.lines = append(numbered.lines, transcriptLine{number, visitHeader, text})
+				numbered.linesByNumber[number] = append(numbered.linesByNumber[number], transcriptLine{visitHeader, text})
 			}
+			numbered.lines = append(numbered.lines, numbered.linesByNumber[number]...)
 		}
 	}
 	return numbered
@@ -53,12 +54,25 @@ func numberTranscript(transcript drafting.Transcript) numberedTranscript {
 // that names no segment, so the verifier judges the statement by its other citations.
 func (t numberedTranscript) resolveCitations(numbers []int) []string {
 	segmentIDs := []string{}
-	for _, number := range slices.Compact(slices.Sorted(slices.Values(numbers))) {
+	for _, number := range sortDistinct(numbers) {
 		if number >= 1 && number <= len(t.segmentIDs) {
 			segmentIDs = append(segmentIDs, t.segmentIDs[number-1])
 		}
 	}
 	return segmentIDs
+}
+
+// selectLines returns the lines of the segments with numbers, in spoken order.
+func (t numberedTranscript) selectLines(numbers []int) []transcriptLine {
+	var lines []transcriptLine
+	for _, number := range sortDistinct(numbers) {
+		lines = append(lines, t.linesByNumber[number]...)
+	}
+	return lines
+}
+
+func sortDistinct(numbers []int) []int {
+	return slices.Compact(slices.Sorted(slices.Values(numbers)))
 }
 
 func formatVisitHeader(visit drafting.TranscriptVisit, visitNumber, visitCount int) string {
