@@ -49,16 +49,32 @@ func readEncounters(dataDirectory string) ([]datasetEncounter, error) {
 			return nil, err
 		}
 		for _, row := range rows {
-			if len(row.Segments) > 0 {
-				completeSegments(row)
-				encounters = append(encounters, row)
+			if len(row.Segments) == 0 {
+				continue
 			}
+			if err := validateEncounter(row); err != nil {
+				return nil, fmt.Errorf("encounter %q of %s: %w", row.ID, entry.Name(), err)
+			}
+			completeSegments(row)
+			encounters = append(encounters, row)
 		}
 	}
 	if len(encounters) == 0 {
 		return nil, fmt.Errorf("no .jsonl file in %s has a row with segments", dataDirectory)
 	}
 	return encounters, nil
+}
+
+func validateEncounter(encounter datasetEncounter) error {
+	if encounter.Language == "" {
+		return errors.New("language is required")
+	}
+	for index := 1; index < len(encounter.Segments); index++ {
+		if encounter.Segments[index].Index <= encounter.Segments[index-1].Index {
+			return fmt.Errorf("segments[%d].index must exceed the previous index", index)
+		}
+	}
+	return nil
 }
 
 func completeSegments(encounter datasetEncounter) {

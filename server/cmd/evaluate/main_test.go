@@ -41,6 +41,16 @@ func TestStatementsReportsRatesByMutation(t *testing.T) {
 	}`, output.String())
 }
 
+func TestStatementsParsesACaseInItsOwnLanguage(t *testing.T) {
+	directory := createDataDirectory(t, "statement-cases.jsonl",
+		`{"encounterId":"e1","text":"Rodilla izquierda.","language":"es","segmentIndexes":[0],"expected":"unsupported","mutation":"side"}`)
+
+	report, err := evaluateStatements(t.Context(), []string{"-data", directory})
+
+	require.NoError(t, err)
+	assert.Equal(t, map[string]float64{"side": 1}, report.(statementsReport).DetectionRate)
+}
+
 func TestReviewsReportsTheShareOfMarkedSentencesRejected(t *testing.T) {
 	directory := createDataDirectory(t, "clinician-reviews.jsonl",
 		`{"encounterId":"e1","note":"Left knee pain. Lives alone.\nMeloxicam 15 mg.",`+
@@ -60,7 +70,10 @@ func TestInvalidInputIsNamedInTheError(t *testing.T) {
 		"flag -data is required":   {"statements"},
 		"has a row with segments":  {"statements", "-data", t.TempDir()},
 		"decode row 2":             {"statements", "-data", createDataDirectory(t, "statement-cases.jsonl", "{}", "{")},
-		`unknown encounterId "e2"`: {"statements", "-data", createDataDirectory(t, "statement-cases.jsonl", `{"encounterId":"e2"}`)},
+		`unknown encounterId "e2"`: {"statements", "-data", createDataDirectory(t, "statement-cases.jsonl", `{"encounterId":"e2","expected":"supported"}`)},
+		`has expected "yes"`:       {"statements", "-data", createDataDirectory(t, "statement-cases.jsonl", `{"expected":"yes"}`)},
+		"language is required":     {"statements", "-data", createDataDirectory(t, "more.jsonl", `{"segments":[{}]}`)},
+		"segments[1].index":        {"statements", "-data", createDataDirectory(t, "more.jsonl", `{"language":"en","segments":[{},{}]}`)},
 	} {
 		assert.ErrorContains(t, runSubcommand(t.Context(), arguments, io.Discard), expectedError)
 	}

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"flag"
 	"fmt"
@@ -18,6 +19,8 @@ type statementCase struct {
 	SegmentIndexes []int  `json:"segmentIndexes"`
 	Expected       string `json:"expected"`
 	Mutation       string `json:"mutation"`
+	// Language is that of Text. Empty means the encounter's.
+	Language string `json:"language"`
 }
 
 type statementResult struct {
@@ -51,6 +54,11 @@ func evaluateStatements(_ context.Context, arguments []string) (any, error) {
 	if err != nil {
 		return nil, err
 	}
+	for index, row := range cases {
+		if row.Expected != "supported" && row.Expected != "unsupported" {
+			return nil, fmt.Errorf("case %d has expected %q, which must be supported or unsupported", index+1, row.Expected)
+		}
+	}
 	results, err := verifyCases(cases, encounters)
 	if err != nil {
 		return nil, err
@@ -77,7 +85,7 @@ func verifyCases(cases []statementCase, encounters []datasetEncounter) ([]statem
 		for _, segmentIndex := range row.SegmentIndexes {
 			statement.SegmentIDs = append(statement.SegmentIDs, buildSegmentID(row.EncounterID, segmentIndex))
 		}
-		options := verifier.Options{Language: languages[row.EncounterID]}
+		options := verifier.Options{Language: cmp.Or(row.Language, languages[row.EncounterID])}
 		results[index] = statementResult{row, verifiers[row.EncounterID].VerifyStatement(statement, options)}
 	}
 	return results, nil
