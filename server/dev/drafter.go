@@ -5,18 +5,15 @@ import (
 	"encoding/json"
 	"errors"
 	"net/http"
-	"regexp"
 	"slices"
-	"strings"
 	"sync/atomic"
 	"time"
 
-	"windrow/server/internal/domain"
 	"windrow/server/internal/drafting"
 )
 
 // sentenceDrafter stands in for the language model. It quotes the transcript's
-// sentences under fitting headings, and neither summarizes nor translates.
+// sentences under fitting headings, and translates only the scripted visit.
 type sentenceDrafter struct {
 	settings atomic.Pointer[drafterSettings]
 }
@@ -26,9 +23,6 @@ type drafterSettings struct {
 	IsFailing bool   `json:"isFailing"`
 	DelayMs   uint32 `json:"delayMs"`
 }
-
-// sentencePattern does not end a sentence inside "2.5" or after "Dr.".
-var sentencePattern = regexp.MustCompile(`(?m)(?:\b(?:Dra?|Mrs?|Ms|Sra?)\. |.)+?(?:[.!?]+(?:\s|$)|[。！？]|$)`)
 
 func newSentenceDrafter() *sentenceDrafter {
 	drafter := &sentenceDrafter{}
@@ -47,7 +41,7 @@ func (d *sentenceDrafter) ServeHTTP(writer http.ResponseWriter, request *http.Re
 }
 
 func (d *sentenceDrafter) Draft(
-	ctx context.Context, transcript drafting.Transcript, noteType drafting.NoteType, _ drafting.Languages,
+	ctx context.Context, transcript drafting.Transcript, noteType drafting.NoteType, languages drafting.Languages,
 ) ([]drafting.SectionStatement, error) {
 	settings := d.settings.Load()
 	select {
@@ -58,20 +52,7 @@ func (d *sentenceDrafter) Draft(
 	if settings.IsFailing {
 		return nil, errors.New("the dev drafter's isFailing is true")
 	}
-
-	var statements []drafting.SectionStatement
-	for _, segment := range transcript.ListSegments() {
-		for _, sentence := range sentencePattern.FindAllString(segment.Text, -1) {
-			sentence = strings.TrimSpace(sentence)
-			if sectionKey, isRelevant := chooseSection(sentence, segment, noteType); isRelevant {
-				statements = append(statements, drafting.SectionStatement{
-					SectionKey: sectionKey,
-					Statement:  domain.Statement{Text: sentence, ReviewText: sentence, SegmentIDs: []string{segment.ID}},
-				})
-			}
-		}
-	}
-	return statements, nil
+	return quoteTranscript(transcript, noteType, languages), nil
 }
 
 // CheckEntailment accepts every statement, since each one quotes its citation.

@@ -54,9 +54,24 @@ func TestSentenceDrafterSortsSentencesIntoSections(t *testing.T) {
 	}, sentences)
 }
 
+func TestSentenceDrafterSortsADictation(t *testing.T) {
+	progress, _ := drafting.FindNoteType("progress")
+
+	sentences, err := draftSpeech(t.Context(), newSentenceDrafter(), progress,
+		"He presents with knee pain. He takes metformin. The knee is tender. I think this is gout. Rest and ice the knee.")
+
+	require.NoError(t, err)
+	assert.Equal(t, map[string][]string{
+		"subjective": {"He presents with knee pain.", "He takes metformin."},
+		"objective":  {"The knee is tender."},
+		"assessment": {"I think this is gout."},
+		"plan":       {"Rest and ice the knee."},
+	}, sentences)
+}
+
 func TestSentenceDrafterSkipsQuestionsAndSmallTalk(t *testing.T) {
 	sentences, err := draftSpeech(t.Context(), newSentenceDrafter(), discharge,
-		"Good morning, it is nice to see you again. Do you have any chest pain? Okay.")
+		"Good morning, it is nice to see you again. Do you have any chest pain? Okay. do you have a fever")
 
 	require.NoError(t, err)
 	assert.Empty(t, sentences)

@@ -29,7 +29,7 @@ var (
 	topics = []topic{
 		{
 			matchWords(`(if|si) .*(call|come back|come in|emergency|worse|llame\w*|urgencias|emergencias|empeora)|` +
-				`(call|come back|come in|emergency|llame\w*|regrese|urgencias|emergencias)\b.* (if|si)|911`),
+				`(call|come back|come in|return|emergency|llame\w*|regrese|urgencias|emergencias)\b.* (if|si)|911`),
 			true, []string{"warningSigns", "followUp", "recommendation", "plan"},
 		},
 		{
@@ -38,14 +38,17 @@ var (
 		},
 		{matchWords(`allerg\w+|alergi\w+`), false, []string{"medications", "background", "subjective"}},
 		{matchWords(`treated|gave you|tratamos|le dimos`), true, historySectionKeys},
+		{matchWords(`takes|(been|is) taking`), false, []string{"background", "subjective", "medications"}},
 		{mentionsMedication, true, []string{"medications", "recommendation", "plan"}},
 		{mentionsMedication, false, historySectionKeys},
 		{
-			matchWords(`follow.?up|see (you|me|your)|come back|schedule|appointment|recheck|repeat|refer\w*|order|` +
-				`weigh yourself|want you to|try to|avoid|cita|programar|regrese|vuelva|evite|pesese`),
+			matchWords(`follow.?up|see (you|him|her) (back|in)|see (me|your)|come back|return|schedule|appointment|recheck|repeat|refer\w*|order|` +
+				`(will|we'll|let's) (check|get)|weigh yourself|want you to|try to|avoid|^(rest|drink|keep|use|wear)|` +
+				`cita|programar|regrese|vuelva|evite|pesese`),
 			true, []string{"followUp", "nextSteps", "toDoItems", "plan"},
 		},
-		{matchWords(`admitted|came in|brought you|ingres\w+|hospitaliz\w+`), false, complaintSectionKeys},
+		{matchWords(`admitted|came in|presents|year.old|brought you|ingres\w+|hospitaliz\w+`), false, complaintSectionKeys},
+		{matchWords(`history of|smok\w+|antecedentes`), false, historySectionKeys},
 		{
 			matchWords(`diagnos\w+|(looks|sounds) like|i think (you|this|it)|likely|pneumonia|infection|failure|` +
 				`exacerbation|flare|neumonia|infeccion|insuficiencia`),
@@ -53,10 +56,10 @@ var (
 		},
 		{
 			matchWords(`pressure|pulse|rate|temperature|oxygen|saturation|weight|exam\w*|lungs?|x-ray|scan|labs?|` +
-				`a1c|creatinine|potassium|sodium|count|show(s|ed)|presion|oxigeno|pulmones|peso`),
+				`tender\w*|there (is|are)|a1c|creatinine|potassium|sodium|count|show(s|ed)|presion|oxigeno|pulmones|peso`),
 			true, findingSectionKeys,
 		},
-		{matchWords(`better|improv\w+|mejor\w*`), false, []string{"hospitalCourse", "situation", "subjective"}},
+		{matchWords(`^no \w+|denies|better|improv\w+|(un)?stable|full code|dnr|mejor\w*`), false, []string{"hospitalCourse", "situation", "subjective"}},
 		{
 			matchWords(`pain|hurts?|\w*aches?|cough\w*|fever|breath\w*|dizzy|nausea|swelling|swollen|tired|` +
 				`dolor|duelen?|tos|fiebre|aire|respir\w+|mareos?|hinchad\w+|cansad\w+`),
@@ -64,14 +67,16 @@ var (
 		},
 	}
 
-	isSmallTalk = matchWords(`hello|hi|good (morning|afternoon|evening)|(good|nice|glad) to (see|meet|hear)|thanks?|` +
+	hasQuestionOpener = matchWords(`^(any|(do|did|have|are) you|(does|is) (it|that))|what brings|how (are|is|long)`)
+
+	isSmallTalk = matchWords(`hello|hi|testing|good (morning|afternoon|evening)|(good|nice|glad) to (see|meet|hear)|thanks?|` +
 		`welcome|take care|bye|goodbye|weather|^that works|^sounds good|` +
 		`hola|buen[oa]s (dias|tardes|noches)|gracias|mucho gusto|de nada|adios|^esta bien`)
 )
 
 // chooseSection falls back to the note type's first section, so it works for any note type.
-func chooseSection(sentence string, segment domain.TranscriptSegment, noteType drafting.NoteType) (key string, isRelevant bool) {
-	sectionKeys := listSectionKeys(lexicon.FoldText(sentence), segment)
+func chooseSection(sentence sentence, noteType drafting.NoteType) (key string, isRelevant bool) {
+	sectionKeys := listSectionKeys(sentence)
 	for _, sectionKey := range sectionKeys {
 		if _, hasSection := noteType.FindSection(sectionKey); hasSection {
 			return sectionKey, true
@@ -81,19 +86,19 @@ func chooseSection(sentence string, segment domain.TranscriptSegment, noteType d
 }
 
 // listSectionKeys returns nothing for a question or small talk.
-func listSectionKeys(foldedSentence string, segment domain.TranscriptSegment) []string {
-	if strings.HasSuffix(foldedSentence, "?") || isSmallTalk(foldedSentence) && !mentionsMedication(foldedSentence) {
+func listSectionKeys(sentence sentence) []string {
+	if strings.HasSuffix(sentence.foldedText, "?") || hasQuestionOpener(sentence.foldedText) {
 		return nil
 	}
 	for _, topic := range topics {
-		if (!topic.isClinicianOnly || segment.Speaker == domain.SpeakerClinician) && topic.matches(foldedSentence) {
+		if (!topic.isClinicianOnly || !sentence.isPatientSpeech()) && topic.matches(sentence.foldedText) {
 			return topic.sectionKeys
 		}
 	}
 	switch {
-	case segment.Source == domain.SegmentSourceTyped:
+	case sentence.segment.Source == domain.SegmentSourceTyped:
 		return findingSectionKeys
-	case len(foldedSentence) >= minUnmatchedLength:
+	case len(sentence.foldedText) >= minUnmatchedLength && !isSmallTalk(sentence.foldedText):
 		return historySectionKeys
 	default:
 		return nil
