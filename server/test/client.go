@@ -26,6 +26,7 @@ type Client struct {
 	baseURL         string
 	header          http.Header
 	retriesAfter503 bool
+	skipsValidation bool
 }
 
 // NewClient returns a client with no token.
@@ -78,6 +79,12 @@ func (c Client) WithHeader(name, value string) Client {
 // After an outage, each pooled connection that it broke can fail one request.
 func (c Client) WithRetries() Client {
 	c.retriesAfter503 = true
+	return c
+}
+
+// WithoutValidation returns a client that keeps the check against openapi.yaml out of a benchmark.
+func (c Client) WithoutValidation() Client {
+	c.skipsValidation = true
 	return c
 }
 
@@ -139,8 +146,8 @@ func (c Client) TrySend(ctx context.Context, method, path string, body any) (Res
 	}
 	defer reply.Body.Close()
 	response := Response{Status: reply.StatusCode, Header: reply.Header}
-	if response.Body, err = io.ReadAll(reply.Body); err != nil {
-		return Response{}, err
+	if response.Body, err = io.ReadAll(reply.Body); err != nil || c.skipsValidation {
+		return response, err
 	}
 	return response, validateResponse(request, response)
 }

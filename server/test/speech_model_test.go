@@ -22,13 +22,24 @@ const speechModelFilePath = "/speech-models/tiny/files/model.onnx"
 
 var speechModelContent = strings.Repeat("0123456789", 1000)
 
-// signInWithSpeechModel runs the import command with only SPEECH_MODEL_STORE set, and signs in to a server on that store.
-func signInWithSpeechModel(t *testing.T) Client {
+func createSpeechModelRelease(t testing.TB) (sourceDirectory string) {
 	t.Helper()
-	sourceDirectory, storeDirectory := t.TempDir(), t.TempDir()
+	sourceDirectory = t.TempDir()
 	for _, fileName := range []string{"model.onnx", "tokens.txt", "README.md"} {
 		require.NoError(t, os.WriteFile(filepath.Join(sourceDirectory, fileName), []byte(speechModelContent), 0o600))
 	}
+	return sourceDirectory
+}
+
+func signInWithSpeechModel(t *testing.T) Client {
+	t.Helper()
+	return signInAfterImport(t, createSpeechModelRelease(t))
+}
+
+// signInAfterImport runs the import command with only SPEECH_MODEL_STORE set, and signs in to a server on that store.
+func signInAfterImport(t testing.TB, sourceDirectory string) Client {
+	t.Helper()
+	storeDirectory := t.TempDir()
 	RunCommand(t, NewServerCommand(t, map[string]string{"SPEECH_MODEL_STORE": storeDirectory},
 		"import-speech-model", "-id", "tiny", "-type", "nemo_ctc", "-languages", "en,es", sourceDirectory))
 
@@ -38,6 +49,7 @@ func signInWithSpeechModel(t *testing.T) Client {
 }
 
 func TestManifestListsAnImportedSpeechModel(t *testing.T) {
+	t.Parallel()
 	manifest := Decode[openapi.SpeechModelManifest](t, signInWithSpeechModel(t).Get("/speech-models"))
 
 	expectedSHA256 := fmt.Sprintf("%x", sha256.Sum256([]byte(speechModelContent)))
@@ -51,6 +63,7 @@ func TestManifestListsAnImportedSpeechModel(t *testing.T) {
 }
 
 func TestSpeechModelFileDownloadsWhole(t *testing.T) {
+	t.Parallel()
 	response := signInWithSpeechModel(t).Get(speechModelFilePath)
 
 	RequireStatus(t, response, http.StatusOK)
@@ -58,6 +71,7 @@ func TestSpeechModelFileDownloadsWhole(t *testing.T) {
 }
 
 func TestSpeechModelRangeIsSentUncompressed(t *testing.T) {
+	t.Parallel()
 	client := signInWithSpeechModel(t).WithHeader("Accept-Encoding", "gzip")
 
 	response := client.WithHeader("Range", "bytes=3-5002").Get(speechModelFilePath)
@@ -68,24 +82,28 @@ func TestSpeechModelRangeIsSentUncompressed(t *testing.T) {
 }
 
 func TestSpeechModelRangeAfterTheEndGets416(t *testing.T) {
+	t.Parallel()
 	response := signInWithSpeechModel(t).WithHeader("Range", "bytes=10000-").Get(speechModelFilePath)
 
 	RequireStatus(t, response, http.StatusRequestedRangeNotSatisfiable)
 }
 
 func TestSeveralSpeechModelRangesGet400(t *testing.T) {
+	t.Parallel()
 	response := signInWithSpeechModel(t).WithHeader("Range", "bytes=0-1,4-5").Get(speechModelFilePath)
 
 	RequireError(t, response, http.StatusBadRequest, domain.CodeInvalidRequest)
 }
 
 func TestSpeechModelFileOutsideTheManifestGets404(t *testing.T) {
+	t.Parallel()
 	response := signInWithSpeechModel(t).Get("/speech-models/tiny/files/README.md")
 
 	RequireError(t, response, http.StatusNotFound, domain.CodeNotFound)
 }
 
 func TestImportSpeechModelWithoutArgumentsPrintsItsUsage(t *testing.T) {
+	t.Parallel()
 	output, err := NewServerCommand(t, nil, "import-speech-model").CombinedOutput()
 
 	require.Error(t, err)
