@@ -35,11 +35,11 @@ function buildMarkupDocument() {
 }
 
 describe('buildNoteDocument', () => {
-  it('has no notices for a complete, final note', () => {
+  test('has no notices for a complete, final note', () => {
     expect(buildDocument({ note: { status: 'final' } }).notices).toEqual([]);
   });
 
-  it('writes every notice in the language of the note', () => {
+  test('writes every notice in the language of the note', () => {
     const { notices } = buildDocument({
       note: { language: 'es-MX' },
       encounter: { failedChunkCount: 1 },
@@ -52,20 +52,20 @@ describe('buildNoteDocument', () => {
     ]);
   });
 
-  it('writes the date in the language of the note', () => {
+  test('writes the date in the language of the note', () => {
     expect(buildDocument({ note: { language: 'es' } }).fields).toContainEqual({
       label: 'Fecha de la visita',
       value: '2 de marzo de 2026',
     });
   });
 
-  it('uses English wording for a language that is not listed', () => {
+  test('uses English wording for a language that is not listed', () => {
     expect(buildDocument({ note: { language: 'sw' } }).title).toBe(
       'Handoff note',
     );
   });
 
-  it('leaves out the credential "other"', () => {
+  test('leaves out the credential "other"', () => {
     expect(
       buildDocument({ user: { credential: 'other' } }).fields,
     ).toContainEqual({
@@ -74,7 +74,7 @@ describe('buildNoteDocument', () => {
     });
   });
 
-  it.each(LANGUAGES)('has all of its wording in $tag', ({ tag }) => {
+  test.each(LANGUAGES)('has all of its wording in $tag', ({ tag }) => {
     expect(Object.keys(documentWording[tag])).toEqual(
       Object.keys(documentWording.en),
     );
@@ -82,7 +82,7 @@ describe('buildNoteDocument', () => {
 });
 
 describe('formatPlainText', () => {
-  it('writes the header, the banner and the sections as paragraphs', () => {
+  test('writes the header, the banner and the sections as paragraphs', () => {
     expect(formatPlainText(buildDocument()).split('\n')).toEqual([
       'Handoff note',
       'Patient: JD, room 4',
@@ -96,7 +96,7 @@ describe('formatPlainText', () => {
     ]);
   });
 
-  it('keeps markup as typed', () => {
+  test('keeps markup as typed', () => {
     expect(formatPlainText(buildMarkupDocument())).toContain(
       `${MARKUP}:\n${MARKUP}`,
     );
@@ -104,7 +104,7 @@ describe('formatPlainText', () => {
 });
 
 describe('formatPdfHtml', () => {
-  it('escapes the label, the clinician, headings and lines', () => {
+  test('escapes the label, the clinician, headings and lines', () => {
     const html = formatPdfHtml(buildMarkupDocument());
 
     expect(
@@ -113,7 +113,7 @@ describe('formatPdfHtml', () => {
     expect(html).not.toContain('<img');
   });
 
-  it.each([
+  test.each([
     ['ar', 'rtl'],
     ['es', 'ltr'],
   ])('lays out %s as %s', (language, expectedDirection) => {
@@ -121,10 +121,24 @@ describe('formatPdfHtml', () => {
       `<html lang="${language}" dir="${expectedDirection}">`,
     );
   });
+
+  test.each([
+    ['10 mg daily.', 'ltr'],
+    ['metoprolol مرتين في اليوم.', 'rtl'],
+  ])(
+    'lays out the line "%s" of an Arabic note as %s',
+    (body, expectedDirection) => {
+      const note = { language: 'ar', sections: [buildSection({ body })] };
+
+      expect(formatPdfHtml(buildDocument({ note }))).toContain(
+        `<p dir="${expectedDirection}">${body}</p>`,
+      );
+    },
+  );
 });
 
 describe('buildPdfFileName', () => {
-  it('has only the title and the local date', () => {
+  test('has only the title and the local date', () => {
     const encounter = buildEncounter({ startedAt: STARTED_AT });
 
     expect(buildPdfFileName(buildNote(), encounter)).toBe(

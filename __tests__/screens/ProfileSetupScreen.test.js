@@ -16,7 +16,7 @@ test('saves every field and opens Encounters', async () => {
   await pressByRole('radio', 'NP');
   await pressByRole('radio', 'Hospital');
   await pressByRole('checkbox', 'Spanish');
-  await pressButton('Note language: English');
+  await pressButton('Output language: English');
   await pressByRole('radio', 'Spanish');
 
   await pressButton('Save and continue');

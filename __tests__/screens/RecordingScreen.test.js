@@ -26,20 +26,20 @@ async function storeFirstLine() {
 }
 
 describe('controls', () => {
-  it('shows the length of the captured audio', async () => {
+  test('shows the length of the captured audio', async () => {
     await speakLines(services, { lineCount: 3 });
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:10');
   });
 
-  it('releases the microphone on Pause', async () => {
+  test('releases the microphone on Pause', async () => {
     await pressButton('Pause');
 
     await screen.findByText('Paused');
     expect(services.microphone.isStarted()).toBe(false);
   });
 
-  it('opens the microphone again on Resume', async () => {
+  test('opens the microphone again on Resume', async () => {
     await pressButton('Pause');
 
     await pressButton('Resume');
@@ -48,7 +48,7 @@ describe('controls', () => {
     expect(services.microphone.isStarted()).toBe(true);
   });
 
-  it('offers system settings when Resume has no permission', async () => {
+  test('offers system settings when Resume has no permission', async () => {
     await pressButton('Pause');
     services.permissions.setStatus('denied');
 
@@ -59,7 +59,7 @@ describe('controls', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens the Notes tab on Stop', async () => {
+  test('opens the Notes tab on Stop', async () => {
     await pressButton('Stop');
 
     expect(await screen.findByRole('tab', { name: 'Notes' })).toBeSelected();
@@ -67,19 +67,43 @@ describe('controls', () => {
 });
 
 describe('live transcript', () => {
-  it('shows an utterance before its chunk closes', async () => {
+  test('shows an utterance before its chunk closes', async () => {
     await speakLines(services, { lineCount: 1 });
 
     expect(await screen.findByText(FIRST_LINE)).toBeOnTheScreen();
   });
 
-  it('replaces a partial result with its segment', async () => {
+  test('replaces a partial result with its segment', async () => {
     await storeFirstLine();
 
     expect(screen.getAllByText(FIRST_LINE)).toHaveLength(1);
   });
 
-  it.each([
+  test('hides a partial result that a stored segment covers', async () => {
+    await speakLines(services, { lineCount: 1 });
+    await screen.findByText(FIRST_LINE);
+    const { partialResults } = useRecordingStore.getState();
+    await pressButton('Pause');
+    await screen.findByRole('button', { name: RELABEL_BUTTON_NAME });
+    const laterResult = {
+      ...partialResults[0],
+      id: 'later',
+      startMs: 9000,
+      endMs: 9500,
+      text: 'Later.',
+    };
+
+    await act(() =>
+      useRecordingStore.setState({
+        partialResults: [...partialResults, laterResult],
+      }),
+    );
+
+    await screen.findByText('Later.');
+    expect(screen.getAllByText(FIRST_LINE)).toHaveLength(1);
+  });
+
+  test.each([
     ['another screen is open', () => pressButton('Back')],
     [
       'the app is in the background',
@@ -95,7 +119,7 @@ describe('live transcript', () => {
     expect(recognizeChunk).not.toHaveBeenCalled();
   });
 
-  it('relabels a speaker in one tap', async () => {
+  test('relabels a speaker in one tap', async () => {
     await storeFirstLine();
 
     await pressButton(RELABEL_BUTTON_NAME);
@@ -103,7 +127,7 @@ describe('live transcript', () => {
     expect(await screen.findByText('Patient')).toBeOnTheScreen();
   });
 
-  it('switches to the language of a pressed chip', async () => {
+  test('switches to the language of a pressed chip', async () => {
     await storeFirstLine();
     await pressByRole('radio', 'Spanish');
     await screen.findByRole('radio', { name: 'Spanish', checked: true });
@@ -113,7 +137,7 @@ describe('live transcript', () => {
     expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
   });
 
-  it('renders no row for a level or timer update', async () => {
+  test('renders no row for a level or timer update', async () => {
     // SegmentRow calls this once in each render.
     const rowRenderSpy = jest.spyOn(textDirection, 'getDirectionStyle');
     await speakLines(services, { lineCount: 1 });

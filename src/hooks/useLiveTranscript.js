@@ -4,6 +4,17 @@ import { listSegments } from '@database/segmentRepository';
 import { useRecordingStore } from '@store/recordingStore';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
+/** A chunk's segments can be read just before its partial results are removed. */
+function appendPartialResults(segments, partialResults) {
+  const storedUntilMs = segments.at(-1)?.endMs ?? 0;
+  return [
+    ...segments,
+    ...partialResults.filter(
+      ({ startMs, endMs }) => (startMs + endMs) / 2 > storedUntilMs,
+    ),
+  ];
+}
+
 /** Returns `rows`: the stored segments of `encounterId`, followed by its partial results. */
 export function useLiveTranscript(encounterId) {
   const partialResults = useRecordingStore(state => state.partialResults);
@@ -28,10 +39,11 @@ export function useLiveTranscript(encounterId) {
   }
 
   const rows = useMemo(
-    () => [
-      ...(segments ?? []),
-      ...visibleResults.filter(result => result.encounterId === encounterId),
-    ],
+    () =>
+      appendPartialResults(
+        segments ?? [],
+        visibleResults.filter(result => result.encounterId === encounterId),
+      ),
     [segments, visibleResults, encounterId],
   );
   return { rows, error, refetch };

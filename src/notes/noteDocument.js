@@ -1,12 +1,9 @@
+import { formatClinician } from '@utils/formatClinician';
 import documentWording from './documentWording.json';
 import { hasMissingAudio, isMachineTranslation } from './noteNotices';
 import { getNoteTitle } from './noteTypes';
 import { splitLines } from './sectionLines';
 import { selectTranslation } from './selectTranslation';
-
-function formatClinician({ displayName, credential }) {
-  return credential === 'other' ? displayName : `${displayName}, ${credential}`;
-}
 
 /** Returns the content that the plain text and the PDF share, in the language of `note`. */
 export function buildNoteDocument({ note, encounter, sourceEncounters, user }) {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { getTextDirection } from '@utils/textDirection';
+import { getLanguageDirection, getTextDirection } from '@utils/textDirection';
 import { getNoteTitle } from './noteTypes';
 
 // Borders carry the structure, because print engines drop backgrounds by
@@ -44,9 +44,10 @@ function formatNotice(notice) {
   return `<p class="notice">${escapeHtml(notice)}</p>`;
 }
 
-function formatSection({ heading, lines }) {
+function formatSection({ heading, lines }, language) {
   const [firstParagraph = '', ...otherParagraphs] = lines.map(
-    line => `<p>${escapeHtml(line)}</p>`,
+    line =>
+      `<p dir="${getTextDirection(line, language)}">${escapeHtml(line)}</p>`,
   );
   return `<section>
 <div class="opening"><h2>${escapeHtml(heading)}</h2>${firstParagraph}</div>
@@ -57,7 +58,7 @@ ${otherParagraphs.join('\n')}
 /** Formats a result of `buildNoteDocument` as a self-contained page for the PDF renderer. */
 export function formatPdfHtml({ title, language, fields, notices, sections }) {
   return `<!DOCTYPE html>
-<html lang="${escapeHtml(language)}" dir="${getTextDirection(language)}">
+<html lang="${escapeHtml(language)}" dir="${getLanguageDirection(language)}">
 <head>
 <meta charset="utf-8">
 <title>${escapeHtml(title)}</title>
@@ -67,7 +68,7 @@ export function formatPdfHtml({ title, language, fields, notices, sections }) {
 <h1>${escapeHtml(title)}</h1>
 <dl>${fields.map(formatField).join('')}</dl>
 ${notices.map(formatNotice).join('\n')}
-${sections.map(formatSection).join('\n')}
+${sections.map(section => formatSection(section, language)).join('\n')}
 </body>
 </html>`;
 }

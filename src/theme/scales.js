@@ -17,8 +17,8 @@ export const maxWidths = { form: 480, content: 720, wide: 960 };
 export const opacities = { pressed: 0.7, disabled: 0.45 };
 
 export const MAX_FONT_SCALE = 2;
-// A header does not scroll, so its text scales less, as in the system's bars.
-export const MAX_HEADER_FONT_SCALE = 1.3;
+// Text that does not scroll scales less, so that the content keeps most of the screen.
+export const MAX_FIXED_FONT_SCALE = 1.3;
 
 // Each weight is its own font file, so no style sets `fontWeight`.
 export const fonts = {

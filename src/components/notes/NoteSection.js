@@ -27,7 +27,6 @@ export default function NoteSection({
   const section = sections[sectionIndex];
   const isDraft = status === 'draft';
   const isEditing = editor.sectionIndex === sectionIndex;
-  const directionStyle = getDirectionStyle(language);
 
   return (
     <Card style={styles.card}>
@@ -36,7 +35,7 @@ export default function NoteSection({
           role="heading"
           variant="subheading"
           maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-          style={[styles.heading, directionStyle]}
+          style={[styles.heading, getDirectionStyle(section.heading, language)]}
         >
           {section.heading}
         </Text>
@@ -65,7 +64,6 @@ export default function NoteSection({
             aria-label={section.heading}
             initialText={editor.initialText}
             autosave={editor}
-            inputStyle={directionStyle}
           />
           {!isDraft && (
             <Notice tone="warning" message={t('section.finalizedElsewhere')} />

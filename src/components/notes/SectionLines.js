@@ -27,7 +27,10 @@ export default function SectionLines({
     return (
       <Text
         color="textMuted"
-        style={[styles.placeholder, getDirectionStyle(details.note.language)]}
+        style={[
+          styles.placeholder,
+          getDirectionStyle(section.body, details.note.language),
+        ]}
       >
         {lines[0].text}
       </Text>

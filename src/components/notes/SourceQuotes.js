@@ -31,7 +31,10 @@ function SourceQuote({ source: { segment, encounter }, onPress }) {
         <Text variant="caption" color="primary">
           {origin}
         </Text>
-        <Text variant="small" style={getDirectionStyle(segment.language)}>
+        <Text
+          variant="small"
+          style={getDirectionStyle(segment.text, segment.language)}
+        >
           {segment.text}
         </Text>
       </View>

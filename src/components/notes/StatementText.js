@@ -8,7 +8,9 @@ import { getDirectionStyle } from '@utils/textDirection';
 export default function StatementText({ statement, details: { note, user } }) {
   return (
     <View style={styles.statement}>
-      <Text style={getDirectionStyle(note.language)}>{statement.text}</Text>
+      <Text style={getDirectionStyle(statement.text, note.language)}>
+        {statement.text}
+      </Text>
       {statement.reviewText ? (
         <View style={styles.review}>
           <Icon
@@ -20,7 +22,10 @@ export default function StatementText({ statement, details: { note, user } }) {
           <Text
             variant="small"
             color="textMuted"
-            style={[styles.reviewText, getDirectionStyle(user.outputLanguage)]}
+            style={[
+              styles.reviewText,
+              getDirectionStyle(statement.reviewText, user.outputLanguage),
+            ]}
           >
             {statement.reviewText}
           </Text>

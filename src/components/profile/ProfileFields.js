@@ -77,5 +77,5 @@ export default function ProfileFields({ control }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xl },
-  credential: { flexGrow: 1, minWidth: '28%' },
+  credential: { flexGrow: 1, minWidth: '30%' },
 });

@@ -6,12 +6,17 @@ import Touchable from '@components/ui/Touchable';
 import { useEncounter } from '@hooks/useEncounter';
 import { useEncounterRecording } from '@hooks/useEncounterRecording';
 import { useRecordingActions } from '@hooks/useRecordingActions';
-import { radii, sizes, spacing, tones, useColumnStyle, useTheme } from '@theme';
-import ElapsedTime from './ElapsedTime';
 import {
   MAX_FIXED_FONT_SCALE,
-  STATUS_APPEARANCES,
-} from './recordingAppearance';
+  radii,
+  sizes,
+  spacing,
+  tones,
+  useColumnStyle,
+  useTheme,
+} from '@theme';
+import ElapsedTime from './ElapsedTime';
+import { STATUS_APPEARANCES } from './recordingAppearance';
 
 export default function ActiveRecordingBar({ encounterId, onPress }) {
   const { t } = useTranslation('recording');

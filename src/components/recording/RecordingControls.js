@@ -74,7 +74,7 @@ export default function RecordingControls({ encounter }) {
 
 const useStyles = createThemedStyles(colors => ({
   languageScroller: { flexGrow: 0, flexShrink: 0, borderRadius: radii.control },
-  languages: { flexGrow: 1, flexWrap: 'nowrap' },
+  languages: { flexGrow: 1, flexDirection: 'row', flexWrap: 'nowrap' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: spacing.xs },
   iconToggle: {

@@ -4,14 +4,11 @@ import Card from '@components/ui/Card';
 import Icon from '@components/ui/Icon';
 import Text from '@components/ui/Text';
 import { useEncounterRecording } from '@hooks/useEncounterRecording';
-import { fonts, spacing } from '@theme';
+import { fonts, MAX_FIXED_FONT_SCALE, spacing } from '@theme';
 import { getLanguageName } from '@utils/languageTags';
 import ElapsedTime from './ElapsedTime';
 import LevelMeter from './LevelMeter';
-import {
-  MAX_FIXED_FONT_SCALE,
-  STATUS_APPEARANCES,
-} from './recordingAppearance';
+import { STATUS_APPEARANCES } from './recordingAppearance';
 
 export default function RecordingStatusCard({ encounter, isCompact }) {
   const { t, i18n } = useTranslation('recording');

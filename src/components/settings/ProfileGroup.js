@@ -3,6 +3,7 @@ import ListGroup from '@components/ui/ListGroup';
 import ListRow from '@components/ui/ListRow';
 import { SETTING_ICONS } from '@constants/encounterSettings';
 import { useSessionStore } from '@store/sessionStore';
+import { formatClinician } from '@utils/formatClinician';
 import { getLanguageName } from '@utils/languageTags';
 
 export default function ProfileGroup({ onEdit }) {
@@ -14,10 +15,7 @@ export default function ProfileGroup({ onEdit }) {
     {
       icon: 'account-outline',
       label: t('displayName'),
-      description:
-        user.credential === 'other'
-          ? user.displayName
-          : `${user.displayName}, ${user.credential}`,
+      description: formatClinician(user),
     },
     {
       icon: SETTING_ICONS[user.defaultSetting],

@@ -5,6 +5,7 @@ import Text from '@components/ui/Text';
 import Touchable from '@components/ui/Touchable';
 import {
   createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -15,9 +16,6 @@ const TAB_ICONS = {
   Transcript: 'forum-outline',
   Notes: 'file-document-outline',
 };
-
-// The bar does not scroll, so its text scales less than the content's.
-const MAX_LABEL_FONT_SCALE = 1.5;
 
 /** Replaces the library's tab bar, whose fixed height clips large text. */
 export default function EncounterTabBar({
@@ -60,7 +58,7 @@ export default function EncounterTabBar({
         <Text
           variant="caption"
           color={color}
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {title}
         </Text>

@@ -12,7 +12,6 @@ export default function LongTextField({
   initialText,
   autosave,
   blankError,
-  inputStyle,
   ...fieldProps
 }) {
   const { t } = useTranslation('transcript');
@@ -31,7 +30,7 @@ export default function LongTextField({
       onChangeText={handleChangeText}
       hint={t('autosave.hint')}
       error={autosave.errorMessage ?? (normalizeText(text) ? null : blankError)}
-      inputStyle={[{ height: height * WINDOW_HEIGHT_FRACTION }, inputStyle]}
+      inputStyle={{ height: height * WINDOW_HEIGHT_FRACTION }}
       {...fieldProps}
     />
   );

@@ -28,7 +28,7 @@ function SegmentRow({
   const text = (
     <Text
       color={isProvisional ? 'textMuted' : 'text'}
-      style={[styles.text, getDirectionStyle(language)]}
+      style={[styles.text, getDirectionStyle(segment.text, language)]}
     >
       {segment.text}
     </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_HEADER_FONT_SCALE, sizes, spacing, useColumnStyle } from '@theme';
+import { MAX_FIXED_FONT_SCALE, sizes, spacing, useColumnStyle } from '@theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -30,7 +30,7 @@ export default function ScreenHeader({
             role="heading"
             variant={onBack ? 'heading' : 'largeTitle'}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </Text>
@@ -40,7 +40,7 @@ export default function ScreenHeader({
             variant="small"
             color="textMuted"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsHeaderHidden } from '@hooks/useIsHeaderHidden';
 import {
   createThemedStyles,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   radii,
   spacing,
 } from '@theme';
@@ -39,7 +39,7 @@ export default function SheetPanel({
             role="heading"
             variant="subheading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             style={styles.title}
           >
             {title}

@@ -2,15 +2,22 @@ import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useEntranceStyle } from '@hooks/useEntranceStyle';
+import { useIsKeyboardVisible } from '@hooks/useIsKeyboardVisible';
 import { createThemedStyles, radii, spacing } from '@theme';
 import Icon from './Icon';
 import Text from './Text';
 
-/** Sits at the top of the window, where neither the keyboard nor a footer's buttons are. */
+// Clears the tallest footer, which has two rows of controls.
+const BOTTOM_OFFSET = 148;
+
+/** Floats above the footer, or at the top of the window while the keyboard is open. */
 export default function Snackbar({ message, isError }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle();
+  const position = useIsKeyboardVisible()
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   const color = isError ? 'onDanger' : 'background';
   useAnnouncement(message);
 
@@ -19,7 +26,7 @@ export default function Snackbar({ message, isError }) {
       style={[
         styles.snackbar,
         isError && styles.error,
-        { top: insets.top + spacing.sm },
+        position,
         entranceStyle,
       ]}
     >
