@@ -22,13 +22,13 @@ describe('acceptance check 1: first sign-in', () => {
     await signIn(server, generateEmail());
   });
 
-  it('opens profile setup after a valid code', async () => {
+  test('opens profile setup after a valid code', async () => {
     expect(
       await screen.findByRole('heading', { name: 'Set up your profile' }),
     ).toBeOnTheScreen();
   });
 
-  it('shows the empty Encounters list after the profile is saved', async () => {
+  test('shows the empty Encounters list after the profile is saved', async () => {
     await saveProfile();
 
     expect(await screen.findByText(EMPTY_LIST_TEXT)).toBeOnTheScreen();
@@ -36,7 +36,7 @@ describe('acceptance check 1: first sign-in', () => {
 });
 
 describe('acceptance check 10: sign-out with pending sync items', () => {
-  it('warns of unsynced data', async () => {
+  test('warns of unsynced data', async () => {
     const { services } = await signUp(server);
     await setOnline(services, false);
     await recordEncounter(services);
@@ -63,11 +63,11 @@ describe('acceptance check 12: deleting an encounter', () => {
     await pressButton('Delete');
   });
 
-  it('removes it from the list', async () => {
+  test('removes it from the list', async () => {
     expect(await screen.findByText(EMPTY_LIST_TEXT)).toBeOnTheScreen();
   });
 
-  it('leaves it absent after a reinstall and sign-in', async () => {
+  test('leaves it absent after a reinstall and sign-in', async () => {
     // A second encounter shows when the upload, and then the restore, is complete.
     await openNewEncounter('MK, room 9');
     await startRecording();

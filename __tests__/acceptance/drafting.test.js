@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 describe('acceptance check 5: after-visit summary online', () => {
-  it('shows a draft with the four patient sections and the AI banner', async () => {
+  test('shows a draft with the four patient sections and the AI banner', async () => {
     await recordEncounter(services);
 
     await pressButton(/^After-visit summary/);
@@ -42,7 +42,7 @@ describe('acceptance check 6: handoff note offline', () => {
     await pressButton(/^Handoff note/);
   });
 
-  it('shows the note as queued', async () => {
+  test('shows the note as queued', async () => {
     expect(
       await screen.findByRole('button', {
         name: 'Handoff note, Queued, Will draft when online',
@@ -50,7 +50,7 @@ describe('acceptance check 6: handoff note offline', () => {
     ).toBeOnTheScreen();
   });
 
-  it('moves to drafting and then draft when the network returns', async () => {
+  test('moves to drafting and then draft when the network returns', async () => {
     await server.configureDrafter({ delayMs: 1500 });
     await screen.findByText('Queued');
 
@@ -67,7 +67,7 @@ describe('acceptance check 7: transcript of 10 words', () => {
     await recordEncounter(services, synthesizeScriptedAudio(tenWordLine));
   });
 
-  it('says that not enough conversation was captured', async () => {
+  test('says that not enough conversation was captured', async () => {
     await pressButton(/^Discharge summary/);
 
     expect(
@@ -75,7 +75,7 @@ describe('acceptance check 7: transcript of 10 words', () => {
     ).toBeOnTheScreen();
   });
 
-  it('sends no draft request', async () => {
+  test('sends no draft request', async () => {
     const fetchSpy = jest.spyOn(global, 'fetch');
 
     await pressButton(/^Discharge summary/);
@@ -100,12 +100,12 @@ describe('acceptance check 11: AI service error', () => {
     await screen.findByText('Failed');
   });
 
-  it('shows a message and Retry', () => {
+  test('shows a message and Retry', () => {
     expect(screen.getByText(/couldn’t draft this note/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Retry/ })).toBeEnabled();
   });
 
-  it('drafts on Retry once the service has recovered', async () => {
+  test('drafts on Retry once the service has recovered', async () => {
     await server.configureDrafter({ isFailing: false });
 
     await pressButton(/^Retry/);

@@ -23,13 +23,13 @@ beforeEach(async () => {
 });
 
 describe('acceptance check 8: Finalize and Reopen', () => {
-  it('disables editing after Finalize', async () => {
+  test('disables editing after Finalize', async () => {
     await finalizeNote();
 
     expect(screen.queryAllByRole('button', { name: /^Edit / })).toEqual([]);
   });
 
-  it('is editable at version 2 after Reopen', async () => {
+  test('is editable at version 2 after Reopen', async () => {
     await finalizeNote();
 
     await pressButton('Reopen');
@@ -41,7 +41,7 @@ describe('acceptance check 8: Finalize and Reopen', () => {
 });
 
 describe('acceptance check 9: auto-delete of audio', () => {
-  it("removes the encounter's audio files on Finalize", async () => {
+  test("removes the encounter's audio files on Finalize", async () => {
     expect(listAudioFiles()).not.toEqual([]);
 
     await finalizeNote();
@@ -49,7 +49,7 @@ describe('acceptance check 9: auto-delete of audio', () => {
     await waitFor(() => expect(listAudioFiles()).toEqual([]));
   });
 
-  it('keeps the transcript', async () => {
+  test('keeps the transcript', async () => {
     await finalizeNote();
 
     await pressButton('Back');

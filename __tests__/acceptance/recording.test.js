@@ -27,19 +27,19 @@ describe('acceptance check 2: microphone permission denied', () => {
     await pressButton('Start');
   });
 
-  it('shows an explanation', async () => {
+  test('shows an explanation', async () => {
     expect(
       await screen.findByText('Microphone access is needed'),
     ).toBeOnTheScreen();
   });
 
-  it('disables Start', async () => {
+  test('disables Start', async () => {
     await screen.findByText('Microphone access is needed');
 
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
-  it('opens system settings from the button', async () => {
+  test('opens system settings from the button', async () => {
     await pressButton('Open settings');
 
     expect(permissions.openSettings).toHaveBeenCalledTimes(1);
@@ -57,11 +57,11 @@ describe('acceptance check 3: recording in airplane mode', () => {
     await speakLines(services, { lineCount: TWO_MINUTE_LINE_COUNT });
   });
 
-  it('shows live transcript segments', async () => {
+  test('shows live transcript segments', async () => {
     expect(await screen.findAllByText(SCRIPTED_VISIT[3].en)).not.toEqual([]);
   });
 
-  it('reaches ready with sync pending', async () => {
+  test('reaches ready with sync pending', async () => {
     await pressButton('Stop');
     await screen.findByRole('tab', { name: 'Notes' });
     await pressButton('Back');
@@ -72,7 +72,7 @@ describe('acceptance check 3: recording in airplane mode', () => {
 });
 
 describe('acceptance check 4: switching the active language', () => {
-  it('tags the segments es and then en', async () => {
+  test('tags the segments es and then en', async () => {
     const { services } = await signUp(server);
     await openNewEncounter();
     await pressByRole('checkbox', 'Spanish');

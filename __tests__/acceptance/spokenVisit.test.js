@@ -28,7 +28,7 @@ beforeAll(async () => {
 
 afterAll(() => rm(rootDirectory, { recursive: true }));
 
-it('drafts what was spoken in a WAV file, with the model downloaded from the server', async () => {
+test('drafts what was spoken in a WAV file, with the model downloaded from the server', async () => {
   const samples = parseWavFile((await synthesizeVisit()).wavBytes);
   const fileSystem = await createNodeFileSystem(rootDirectory);
   const engine = createNodeSpeechEngine();
@@ -45,7 +45,7 @@ it('drafts what was spoken in a WAV file, with the model downloaded from the ser
   for (const spokenPhrase of [
     /admitted on Monday with fever/i,
     /call you on Friday/i,
-    /follow.up at the clinic/i,
+    /chest x.ray in (six|6) weeks/i,
   ]) {
     expect(screen.getAllByText(spokenPhrase)[0]).toBeOnTheScreen();
   }

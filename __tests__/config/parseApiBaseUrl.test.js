@@ -1,7 +1,7 @@
 import { parseApiBaseUrl } from '@config/parseApiBaseUrl';
 
 describe('parseApiBaseUrl', () => {
-  it.each([
+  test.each([
     'https://windrow.example.org',
     'https://windrow.example.org/',
     ' HTTPS://windrow.example.org ',
@@ -11,7 +11,7 @@ describe('parseApiBaseUrl', () => {
     );
   });
 
-  it.each([
+  test.each([
     undefined,
     '',
     'https://',
@@ -23,7 +23,7 @@ describe('parseApiBaseUrl', () => {
     );
   });
 
-  it('accepts http in a debug build', () => {
+  test('accepts http in a debug build', () => {
     expect(
       parseApiBaseUrl('http://localhost:9000', { isHttpAllowed: true }),
     ).toBe('http://localhost:9000');

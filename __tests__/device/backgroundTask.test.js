@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 describe('backgroundTask.start', () => {
-  it('starts a foreground service of type microphone', async () => {
+  test('starts a foreground service of type microphone', async () => {
     BackgroundActions.start.mockImplementation(async runTask => {
       runTask();
     });
@@ -27,7 +27,7 @@ describe('backgroundTask.start', () => {
     );
   });
 
-  it('rejects when the system never runs the task', async () => {
+  test('rejects when the system never runs the task', async () => {
     const [result] = await Promise.allSettled([
       backgroundTask.start(notification),
       jest.runAllTimersAsync(),

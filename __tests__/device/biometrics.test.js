@@ -8,13 +8,13 @@ const simplePrompt = jest.spyOn(
 const prompt = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
 
 describe('biometrics.authenticate', () => {
-  it.each([true, false])('resolves the prompt result %s', async success => {
+  test.each([true, false])('resolves the prompt result %s', async success => {
     simplePrompt.mockResolvedValue({ success });
 
     expect(await biometrics.authenticate(prompt)).toBe(success);
   });
 
-  it('resolves false when the system ends the prompt', async () => {
+  test('resolves false when the system ends the prompt', async () => {
     simplePrompt.mockRejectedValue(new Error('Too many attempts'));
 
     expect(await biometrics.authenticate(prompt)).toBe(false);

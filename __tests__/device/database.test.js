@@ -12,7 +12,7 @@ jest.mock('@device/fileSystem', () => ({
 }));
 
 describe('database', () => {
-  it('opens the file with encryptionKey', async () => {
+  test('opens the file with encryptionKey', async () => {
     await database.open({ encryptionKey: 'key' });
 
     expect(open).toHaveBeenLastCalledWith(
@@ -20,7 +20,7 @@ describe('database', () => {
     );
   });
 
-  it('rejects a build without SQLCipher', async () => {
+  test('rejects a build without SQLCipher', async () => {
     isSQLCipher.mockReturnValueOnce(false);
 
     await expect(database.open({ encryptionKey: 'key' })).rejects.toThrow(
@@ -28,13 +28,13 @@ describe('database', () => {
     );
   });
 
-  it('rejects an empty encryptionKey', async () => {
+  test('rejects an empty encryptionKey', async () => {
     await expect(database.open({ encryptionKey: '' })).rejects.toThrow(
       'encryptionKey is empty',
     );
   });
 
-  it('removes the write-ahead log with the database', async () => {
+  test('removes the write-ahead log with the database', async () => {
     await database.open({ encryptionKey: 'key' });
     const [{ location, name }] = open.mock.lastCall;
     const logPath = `${location}/${name}-wal`;

@@ -11,7 +11,7 @@ jest.mock('react-native-device-info', () => ({
 jest.mock('react-native-localize', () => ({}));
 
 describe('deviceInfo.getFreeStorageBytes', () => {
-  it.each([
+  test.each([
     ['leaves out the system partition', 900, 80],
     ['leaves out the blocks reserved for root', 80, 208],
     ['ignores the error value -1', -1, 80],
@@ -24,7 +24,7 @@ describe('deviceInfo.getFreeStorageBytes', () => {
 });
 
 describe('deviceInfo.getDeviceKind', () => {
-  it.each([
+  test.each([
     ['ipad', 'ios', true],
     ['tablet', 'android', true],
     ['phone', 'ios', false],

@@ -14,7 +14,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 beforeEach(() => jest.clearAllMocks());
 
 describe('fileSystem', () => {
-  it('excludes dataDirectory from backup when it creates a subdirectory', async () => {
+  test('excludes dataDirectory from backup when it creates a subdirectory', async () => {
     await fileSystem.makeDirectory(`${fileSystem.dataDirectory}/audio/1`);
 
     expect(nativeFiles.mkdir).toHaveBeenNthCalledWith(
@@ -24,7 +24,7 @@ describe('fileSystem', () => {
     );
   });
 
-  it('appends only the bytes of a view, not its whole buffer', async () => {
+  test('appends only the bytes of a view, not its whole buffer', async () => {
     await fileSystem.appendFile(
       '/a',
       Uint8Array.of(9, 1, 2, 3, 9).subarray(1, 4),
@@ -33,7 +33,7 @@ describe('fileSystem', () => {
     expect(nativeFiles.appendFile).toHaveBeenCalledWith('/a', 'AQID', 'base64');
   });
 
-  it('does not unlink a missing path', async () => {
+  test('does not unlink a missing path', async () => {
     nativeFiles.exists.mockResolvedValue(false);
 
     await fileSystem.remove('/a');
@@ -41,7 +41,7 @@ describe('fileSystem', () => {
     expect(nativeFiles.unlink).not.toHaveBeenCalled();
   });
 
-  it('removes the existing target of a move', async () => {
+  test('removes the existing target of a move', async () => {
     nativeFiles.exists.mockResolvedValue(true);
 
     await fileSystem.moveFile('/a', '/b');

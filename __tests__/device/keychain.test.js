@@ -8,7 +8,7 @@ NativeModules.RNKeychainManager = nativeKeychain;
 const { keychain } = require('@device/keychain');
 
 describe('keychain', () => {
-  it('stores a secret for this device only, readable after first unlock', async () => {
+  test('stores a secret for this device only, readable after first unlock', async () => {
     await keychain.setSecret('token', 'value');
 
     expect(nativeKeychain.setGenericPasswordForOptions).toHaveBeenCalledWith(
@@ -21,13 +21,13 @@ describe('keychain', () => {
     );
   });
 
-  it('resolves null for a missing secret', async () => {
+  test('resolves null for a missing secret', async () => {
     nativeKeychain.getGenericPasswordForOptions.mockResolvedValue(false);
 
     expect(await keychain.getSecret('token')).toBeNull();
   });
 
-  it('rejects on a read error', async () => {
+  test('rejects on a read error', async () => {
     nativeKeychain.getGenericPasswordForOptions.mockRejectedValue(
       new Error('keystore is locked'),
     );

@@ -27,7 +27,7 @@ async function startMicrophone() {
 beforeEach(() => jest.clearAllMocks());
 
 describe('microphone', () => {
-  it('decodes base64 events to signed 16-bit samples', async () => {
+  test('decodes base64 events to signed 16-bit samples', async () => {
     const { onSamples } = await startMicrophone();
     const samples = Int16Array.of(0, 1, -1, 32767, -32768);
 
@@ -36,7 +36,7 @@ describe('microphone', () => {
     expect(onSamples).toHaveBeenCalledWith(samples);
   });
 
-  it('delivers a buffer that arrives while it is stopping', async () => {
+  test('delivers a buffer that arrives while it is stopping', async () => {
     const { microphone, onSamples } = await startMicrophone();
 
     const stopping = microphone.stop();
@@ -46,7 +46,7 @@ describe('microphone', () => {
     expect(onSamples).toHaveBeenCalledTimes(1);
   });
 
-  it('delivers nothing after it has stopped', async () => {
+  test('delivers nothing after it has stopped', async () => {
     const { microphone, onSamples } = await startMicrophone();
     await microphone.stop();
 
@@ -55,7 +55,7 @@ describe('microphone', () => {
     expect(onSamples).not.toHaveBeenCalled();
   });
 
-  it('releases the native recorder when start fails', async () => {
+  test('releases the native recorder when start fails', async () => {
     nativeRecorder.start.mockRejectedValueOnce(new Error('input is busy'));
 
     await expect(startMicrophone()).rejects.toThrow('input is busy');

@@ -7,14 +7,14 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 
 describe('network', () => {
-  it('disables the reachability request to a third-party host', () => {
+  test('disables the reachability request to a third-party host', () => {
     createNetwork();
 
     const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall;
     expect(reachabilityShouldRun()).toBe(false);
   });
 
-  it.each([
+  test.each([
     [true, true],
     [null, true],
     [false, false],

@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 describe('pdfRenderer.renderPdf', () => {
-  it('resolves a path inside temporaryDirectory', async () => {
+  test('resolves a path inside temporaryDirectory', async () => {
     const filePath = await pdfRenderer.renderPdf({
       html: 'a',
       fileName: 'Handoff',
@@ -34,7 +34,7 @@ describe('pdfRenderer.renderPdf', () => {
     expect(filePath).toBe(`${fileSystem.temporaryDirectory}/Handoff.pdf`);
   });
 
-  it('gives each of two concurrent calls its own content', async () => {
+  test('gives each of two concurrent calls its own content', async () => {
     const filePaths = await Promise.all([
       pdfRenderer.renderPdf({ html: 'a', fileName: 'first' }),
       pdfRenderer.renderPdf({ html: 'b', fileName: 'second' }),
@@ -43,7 +43,7 @@ describe('pdfRenderer.renderPdf', () => {
     expect(await Promise.all(filePaths.map(readText))).toEqual(['a', 'b']);
   });
 
-  it('removes the partial file of a failed conversion', async () => {
+  test('removes the partial file of a failed conversion', async () => {
     generatePDF.mockImplementation(async options => {
       await writePdf(options);
       throw new Error('write failed');

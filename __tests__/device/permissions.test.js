@@ -9,7 +9,7 @@ jest.mock('react-native-permissions', () =>
 describe('permissions on iOS', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
-  it.each([
+  test.each([
     ['granted', 'granted', 'granted'],
     ['undetermined', 'granted', 'denied'],
     ['denied', 'blocked', 'denied'],
@@ -25,7 +25,7 @@ describe('permissions on iOS', () => {
     },
   );
 
-  it('shows no second prompt after the microphone is refused', async () => {
+  test('shows no second prompt after the microphone is refused', async () => {
     request.mockClear().mockResolvedValue('blocked');
 
     await createPermissions().requestRecording();
@@ -45,13 +45,13 @@ describe('permissions on Android', () => {
     return permissions;
   }
 
-  it('stays denied after a refusal', async () => {
+  test('stays denied after a refusal', async () => {
     const permissions = await refuseRequest();
 
     expect(await permissions.checkRecording()).toBe('denied');
   });
 
-  it('allows another request after system settings were opened', async () => {
+  test('allows another request after system settings were opened', async () => {
     const permissions = await refuseRequest();
 
     await permissions.openSettings();
@@ -59,7 +59,7 @@ describe('permissions on Android', () => {
     expect(await permissions.checkRecording()).toBe('undetermined');
   });
 
-  it('is granted when only notifications are refused', async () => {
+  test('is granted when only notifications are refused', async () => {
     request.mockResolvedValue('granted');
     requestNotifications.mockResolvedValue({ status: 'blocked' });
 

@@ -4,7 +4,7 @@ import { shareSheet } from '@device/shareSheet';
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 describe('shareSheet', () => {
-  it('does not treat a cancelled sheet as a failure', async () => {
+  test('does not treat a cancelled sheet as a failure', async () => {
     await shareSheet.shareText({ title: 'Handoff note', text: 'Stable.' });
 
     expect(Share.open).toHaveBeenLastCalledWith(
@@ -12,7 +12,7 @@ describe('shareSheet', () => {
     );
   });
 
-  it('percent-encodes filePath', async () => {
+  test('percent-encodes filePath', async () => {
     await shareSheet.shareFile({
       title: 'Handoff note',
       filePath: '/tmp/bed #4.pdf',

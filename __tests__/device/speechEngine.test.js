@@ -4,7 +4,7 @@ import { speechEngine } from '@device/speechEngine';
 jest.mock('react-native-sherpa-onnx/stt', () => ({ createSTT: jest.fn() }));
 
 describe('speechEngine.loadModel', () => {
-  it('gives Whisper the base language of a regional tag', async () => {
+  test('gives Whisper the base language of a regional tag', async () => {
     await speechEngine.loadModel({
       modelDirectory: '/models/whisper-base',
       modelType: 'whisper',

@@ -22,13 +22,13 @@ beforeEach(async () => {
   await emitScroll({ offset: 600 });
 });
 
-it('scrolls to the end when the content grows', () => {
+test('scrolls to the end when the content grows', () => {
   result.current.listProps.onContentSizeChange();
 
   expect(scrollToEnd).toHaveBeenCalled();
 });
 
-it('keeps its position after the user scrolls up', async () => {
+test('keeps its position after the user scrolls up', async () => {
   await emitScroll({ offset: 300 });
 
   result.current.listProps.onContentSizeChange();
@@ -36,7 +36,7 @@ it('keeps its position after the user scrolls up', async () => {
   expect(scrollToEnd).not.toHaveBeenCalled();
 });
 
-it('follows again when the user returns to the end', async () => {
+test('follows again when the user returns to the end', async () => {
   await emitScroll({ offset: 300 });
 
   await emitScroll({ offset: 590 });
@@ -44,7 +44,7 @@ it('follows again when the user returns to the end', async () => {
   expect(result.current.isFollowing).toBe(true);
 });
 
-it('keeps following when a change of content lowers the offset', async () => {
+test('keeps following when a change of content lowers the offset', async () => {
   await emitScroll({ offset: 300, contentHeight: 900 });
 
   expect(result.current.isFollowing).toBe(true);

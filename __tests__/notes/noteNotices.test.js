@@ -13,14 +13,14 @@ import {
 describe('isMachineTranslation', () => {
   const user = buildUser({ outputLanguage: 'es-MX' });
 
-  it.each([
+  test.each([
     ['es', false],
     ['en', true],
   ])('for a note in %s by an es-MX user returns %s', (language, expected) => {
     expect(isMachineTranslation(buildNote({ language }), user)).toBe(expected);
   });
 
-  it('stays true after the user adopts the language of the note', () => {
+  test('stays true after the user adopts the language of the note', () => {
     const statements = [
       { text: 'Descanse.', segmentIds: [], reviewText: 'Rest.' },
     ];
@@ -34,7 +34,7 @@ describe('isMachineTranslation', () => {
 });
 
 describe('hasLimitedChecks', () => {
-  it.each([
+  test.each([
     ['en', 'es-MX', false],
     ['vi', 'en', true],
     ['en', 'vi', true],
@@ -51,7 +51,7 @@ describe('hasLimitedChecks', () => {
 });
 
 describe('hasTranscriptChanged', () => {
-  it.each([
+  test.each([
     ['2:100', false],
     ['2:99', true],
     [null, false],

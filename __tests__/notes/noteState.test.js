@@ -9,7 +9,7 @@ describe('getNoteState', () => {
   const getState = overrides =>
     getNoteState({ sourceEncounters: [ready], isOnline: true, ...overrides });
 
-  it.each([
+  test.each([
     [null, {}],
     ['queued', { draftRequest: queued }],
     ['draft', { note: draft }],
@@ -18,7 +18,7 @@ describe('getNoteState', () => {
     expect(getState(overrides).status).toBe(expectedStatus);
   });
 
-  it.each([
+  test.each([
     [null, { draftRequest: queued }],
     [null, { note: draft, isOnline: false }],
     ['network', { isOnline: false }],

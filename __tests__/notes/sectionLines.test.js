@@ -16,21 +16,21 @@ function listLines(body) {
 }
 
 describe('listSectionLines', () => {
-  it('gives a drafted line its citations and review text', () => {
+  test('gives a drafted line its citations and review text', () => {
     expect(listLines(statement.text)).toEqual([statement]);
   });
 
-  it('gives an edited line no citations and no review text', () => {
+  test('gives an edited line no citations and no review text', () => {
     expect(listLines('Tome 100 mg al día.')).toEqual([
       { text: 'Tome 100 mg al día.', segmentIds: [] },
     ]);
   });
 
-  it('keeps the citations of a line that moved', () => {
+  test('keeps the citations of a line that moved', () => {
     expect(listLines(`Descanse.\n${statement.text}`)[1]).toEqual(statement);
   });
 
-  it.each([
+  test.each([
     ['surrounding spaces', `  ${statement.text} `],
     ['blank lines and CRLF', `\r\n${statement.text}\r\n\r\n`],
     ['decomposed accents', statement.text.normalize('NFD')],
@@ -38,7 +38,7 @@ describe('listSectionLines', () => {
     expect(listLines(body)).toEqual([statement]);
   });
 
-  it('accepts a section with no statements field', () => {
+  test('accepts a section with no statements field', () => {
     expect(listSectionLines({ heading: 'Plan', body: 'Rest.' })).toEqual([
       { text: 'Rest.', segmentIds: [] },
     ]);
@@ -46,7 +46,7 @@ describe('listSectionLines', () => {
 });
 
 describe('isNotDiscussed', () => {
-  it.each([
+  test.each([
     ['Not discussed.', true],
     ['No se habló de esto.\n', true],
     ['Not discussed. Ask at the next visit.', false],
@@ -57,7 +57,7 @@ describe('isNotDiscussed', () => {
 });
 
 describe('listReplacedLines', () => {
-  it('returns only the lines that the newer version lacks', () => {
+  test('returns only the lines that the newer version lacks', () => {
     const note = {
       sections: [buildSection({ body: 'Stable.\nHome today.' })],
       replacedSections: [buildSection({ body: 'Stable.\nHome tomorrow.' })],

@@ -23,17 +23,17 @@ function buildUnresolvedNote(body = 'Stable.') {
 }
 
 describe('countUnresolvedStatements', () => {
-  it('counts unsupported statements and omitted medications', () => {
+  test('counts unsupported statements and omitted medications', () => {
     expect(countUnresolvedStatements(buildUnresolvedNote())).toBe(2);
   });
 
-  it('returns 0 for a final note', () => {
+  test('returns 0 for a final note', () => {
     expect(
       countUnresolvedStatements({ ...buildUnresolvedNote(), status: 'final' }),
     ).toBe(0);
   });
 
-  it('accepts a note without the optional fields', () => {
+  test('accepts a note without the optional fields', () => {
     const note = { status: 'draft', sections: [{ heading: 'Plan', body: '' }] };
 
     expect(countUnresolvedStatements(note)).toBe(0);
@@ -45,7 +45,7 @@ describe('addUnsupportedStatement', () => {
     addUnsupportedStatement(buildUnresolvedNote(body), 0, unsupported)
       .sections[0];
 
-  it.each([
+  test.each([
     ['appends a line', 'Stable.\n', `Stable.\n${unsupported.text}`],
     ['fills an empty body', '', unsupported.text],
     ['does not repeat a line', unsupported.text, unsupported.text],
@@ -53,17 +53,17 @@ describe('addUnsupportedStatement', () => {
     expect(addToBody(body).body).toBe(expectedBody);
   });
 
-  it('resolves the statement', () => {
+  test('resolves the statement', () => {
     expect(addToBody('').unsupportedStatements).toEqual([]);
   });
 
-  it('claims no source for the added line', () => {
+  test('claims no source for the added line', () => {
     expect(listSectionLines(addToBody(''))[0].segmentIds).toEqual([]);
   });
 });
 
 describe('dismissUnsupportedStatement', () => {
-  it('resolves the statement without marking the section as not discussed', () => {
+  test('resolves the statement without marking the section as not discussed', () => {
     const note = dismissUnsupportedStatement(
       buildUnresolvedNote(''),
       0,
@@ -78,7 +78,7 @@ describe('dismissUnsupportedStatement', () => {
 });
 
 describe('addOmittedMedication', () => {
-  it('replaces "Not discussed." with a cited line', () => {
+  test('replaces "Not discussed." with a cited line', () => {
     const note = addOmittedMedication(
       buildUnresolvedNote('Not discussed.'),
       0,
@@ -88,7 +88,7 @@ describe('addOmittedMedication', () => {
     expect(listSectionLines(note.sections[0])).toEqual([omitted]);
   });
 
-  it('resolves the medication', () => {
+  test('resolves the medication', () => {
     expect(
       addOmittedMedication(buildUnresolvedNote(), 0, omitted)
         .omittedMedications,
@@ -97,7 +97,7 @@ describe('addOmittedMedication', () => {
 });
 
 describe('dismissOmittedMedication', () => {
-  it('changes nothing but the omitted medications', () => {
+  test('changes nothing but the omitted medications', () => {
     const note = buildUnresolvedNote();
 
     expect(dismissOmittedMedication(note, omitted)).toEqual({

@@ -28,7 +28,7 @@ const renderPdf = () =>
   });
 
 describe('deleteAudio', () => {
-  it('removes the audio and PDFs, and keeps the transcript', async () => {
+  test('removes the audio and PDFs, and keeps the transcript', async () => {
     const encounterId = await phone.recordEncounter(12);
     await renderPdf();
 
@@ -38,7 +38,7 @@ describe('deleteAudio', () => {
     expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(12));
   });
 
-  it("keeps another encounter's audio", async () => {
+  test("keeps another encounter's audio", async () => {
     const otherEncounterId = await phone.recordEncounter(1);
     const encounterId = await phone.recordEncounter(1);
 
@@ -47,7 +47,7 @@ describe('deleteAudio', () => {
     expect(listFilePaths()).toEqual([`/data/audio/${otherEncounterId}/0.wav`]);
   });
 
-  it('keeps untranscribed audio by default', async () => {
+  test('keeps untranscribed audio by default', async () => {
     const encounterId = await phone.recordEncounter(1, {
       spokenLanguages: ['fr'],
     });
@@ -57,7 +57,7 @@ describe('deleteAudio', () => {
     expect(listFilePaths()).toHaveLength(1);
   });
 
-  it('reports deleted untranscribed audio as missing, with nothing to retry', async () => {
+  test('reports deleted untranscribed audio as missing, with nothing to retry', async () => {
     const encounterId = await phone.recordEncounter(1, {
       spokenLanguages: ['fr'],
     });
@@ -78,7 +78,7 @@ describe('deleteAudio', () => {
 });
 
 describe('deleteEncounter', () => {
-  it('removes the row, the audio and PDFs', async () => {
+  test('removes the row, the audio and PDFs', async () => {
     const encounterId = await phone.recordEncounter(12);
     await renderPdf();
 
@@ -88,7 +88,7 @@ describe('deleteEncounter', () => {
     expect(listFilePaths()).toEqual([]);
   });
 
-  it('leaves no file or text from a partial decode in progress', async () => {
+  test('leaves no file or text from a partial decode in progress', async () => {
     const finishDecode = blockCalls(
       phone.services.recognizer,
       'recognizeChunk',
@@ -109,7 +109,7 @@ describe('deleteEncounter', () => {
 });
 
 describe('after a pull', () => {
-  it('ends the recording of a deleted encounter and removes its audio', async () => {
+  test('ends the recording of a deleted encounter and removes its audio', async () => {
     const encounterId = await phone.startEncounter();
     await phone.playLines(12);
 
@@ -126,7 +126,7 @@ describe('after a pull', () => {
     expect(listFilePaths()).toEqual([]);
   });
 
-  it.each([
+  test.each([
     { status: 'final', autoDeleteAudio: true, expectedFileCount: 0 },
     { status: 'final', autoDeleteAudio: false, expectedFileCount: 1 },
     { status: 'draft', autoDeleteAudio: true, expectedFileCount: 1 },
@@ -152,12 +152,12 @@ describe('sign-out', () => {
     await phone.stop();
   });
 
-  it('leaves no timer or microphone running', () => {
+  test('leaves no timer or microphone running', () => {
     expect(jest.getTimerCount()).toBe(0);
     expect(phone.services.microphone.isStarted()).toBe(false);
   });
 
-  it('removes all audio at the launch that follows the wipe', async () => {
+  test('removes all audio at the launch that follows the wipe', async () => {
     await phone.services.database.remove();
 
     await phone.relaunch();

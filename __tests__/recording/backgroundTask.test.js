@@ -9,7 +9,7 @@ beforeEach(async () => {
   ({ backgroundTask } = phone.services);
 });
 
-it('shows only the fixed notification text', async () => {
+test('shows only the fixed notification text', async () => {
   await phone.startEncounter();
 
   expect(backgroundTask.start).toHaveBeenCalledWith({
@@ -18,7 +18,7 @@ it('shows only the fixed notification text', async () => {
   });
 });
 
-it('runs after Stop until transcription has drained', async () => {
+test('runs after Stop until transcription has drained', async () => {
   const finishDecode = blockCalls(phone.services.recognizer, 'recognizeChunk');
   await phone.recordEncounter(2);
   expect(backgroundTask.stop).not.toHaveBeenCalled();
@@ -28,7 +28,7 @@ it('runs after Stop until transcription has drained', async () => {
   expect(backgroundTask.stop).toHaveBeenCalledTimes(1);
 });
 
-it('keeps running for a recording that started during that transcription', async () => {
+test('keeps running for a recording that started during that transcription', async () => {
   const finishDecode = blockCalls(phone.services.recognizer, 'recognizeChunk');
   await phone.recordEncounter(2);
   await phone.startEncounter();
@@ -39,13 +39,13 @@ it('keeps running for a recording that started during that transcription', async
   expect(backgroundTask.stop).not.toHaveBeenCalled();
 });
 
-it('stops when the remaining chunks wait for a speech model', async () => {
+test('stops when the remaining chunks wait for a speech model', async () => {
   await phone.recordEncounter(2, { spokenLanguages: ['fr'] });
 
   expect(backgroundTask.stop).toHaveBeenCalledTimes(1);
 });
 
-it('stops when the microphone fails to start', async () => {
+test('stops when the microphone fails to start', async () => {
   jest
     .spyOn(phone.services.microphone, 'start')
     .mockRejectedValue(new Error('busy'));

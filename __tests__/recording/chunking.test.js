@@ -14,7 +14,7 @@ import {
 
 const startPipeline = setUpPipeline();
 
-it('cuts a chunk at the quietest point after 27 s', async () => {
+test('cuts a chunk at the quietest point after 27 s', async () => {
   const phone = await startPipeline();
   const samples = generateNoise(31000, 5000);
   samples.fill(0, 20000 * SAMPLES_PER_MS, 21000 * SAMPLES_PER_MS);
@@ -27,7 +27,7 @@ it('cuts a chunk at the quietest point after 27 s', async () => {
   expect(firstChunk.durationSec).toBe(28.1);
 });
 
-it('cuts at the previous pause when speech has no pause after 27 s', async () => {
+test('cuts at the previous pause when speech has no pause after 27 s', async () => {
   const phone = await startPipeline();
   const encounterId = await phone.startEncounter();
 
@@ -38,7 +38,7 @@ it('cuts at the previous pause when speech has no pause after 27 s', async () =>
   expect(firstChunk.durationSec).toBe(23.85);
 });
 
-it('recognizes the speech before and after a language switch in its own language', async () => {
+test('recognizes the speech before and after a language switch in its own language', async () => {
   const phone = await startPipeline();
   const encounterId = await phone.startEncounter({
     spokenLanguages: ['es', 'en'],
@@ -116,7 +116,7 @@ describe('for any buffer sizes, pauses and language switches', () => {
     );
   }
 
-  it('stores chunks that concatenate to exactly the captured samples', () =>
+  test('stores chunks that concatenate to exactly the captured samples', () =>
     assertProperty(async ({ phone, encounterId, buffers }) => {
       const expectedSamples = concatenateSamples(
         buffers.map(({ samples }) => samples),
@@ -127,7 +127,7 @@ describe('for any buffer sizes, pauses and language switches', () => {
       );
     }));
 
-  it('stores each sample in a chunk of the language that was active', () =>
+  test('stores each sample in a chunk of the language that was active', () =>
     assertProperty(async ({ phone, encounterId, buffers }) => {
       const chunks = await listChunks(phone.database, encounterId);
       let startSample = 0;

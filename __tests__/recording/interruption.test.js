@@ -24,12 +24,12 @@ describe.each([
 ])('after 3 s of %s', (_, interruptMicrophone) => {
   beforeEach(interruptMicrophone);
 
-  it('pauses the encounter', async () => {
+  test('pauses the encounter', async () => {
     expect(phone.recorder.getState().status).toBe('paused');
     expect(await phone.getStatus(encounterId)).toBe('paused');
   });
 
-  it('alerts the clinician once', () => {
+  test('alerts the clinician once', () => {
     expect(phone.recorder.getState().notice).toEqual({
       kind: 'interrupted',
       encounterId,
@@ -37,7 +37,7 @@ describe.each([
     expect(phone.services.vibration.vibrate).toHaveBeenCalledTimes(1);
   });
 
-  it('continues the same transcript on Resume', async () => {
+  test('continues the same transcript on Resume', async () => {
     await phone.recorder.resume(encounterId);
     await phone.playLines(2, 2);
     await phone.stopEncounter(encounterId);
@@ -45,7 +45,7 @@ describe.each([
     expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(4));
   });
 
-  it('clears the notice and sets ready on Stop', async () => {
+  test('clears the notice and sets ready on Stop', async () => {
     await phone.stopEncounter(encounterId);
 
     expect(phone.recorder.getState().notice).toBeNull();
@@ -53,13 +53,13 @@ describe.each([
   });
 });
 
-it('keeps recording in a nearly silent room', async () => {
+test('keeps recording in a nearly silent room', async () => {
   await phone.playSamples(generateNoise(10000, 2));
 
   expect(phone.recorder.getState().status).toBe('recording');
 });
 
-it('reports no interruption while paused', async () => {
+test('reports no interruption while paused', async () => {
   await phone.recorder.pause();
 
   await jest.advanceTimersByTimeAsync(10000);
@@ -78,7 +78,7 @@ describe('when a 10 s decode delays the events of the microphone', () => {
     await finishDecode();
   });
 
-  it('keeps recording, and loses no speech', async () => {
+  test('keeps recording, and loses no speech', async () => {
     await jest.advanceTimersByTimeAsync(500);
     await phone.playLines(3, 9);
     await phone.stopEncounter(encounterId);
@@ -86,7 +86,7 @@ describe('when a 10 s decode delays the events of the microphone', () => {
     expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(12));
   });
 
-  it('pauses when the events do not arrive after the decode', async () => {
+  test('pauses when the events do not arrive after the decode', async () => {
     await jest.advanceTimersByTimeAsync(3000);
 
     expect(phone.recorder.getState().status).toBe('paused');

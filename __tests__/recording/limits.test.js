@@ -26,7 +26,7 @@ function failAppends() {
     .mockRejectedValue(new Error('ENOSPC'));
 }
 
-it.each([
+test.each([
   [500, 'sufficient'],
   [499, 'low'],
   [100, 'low'],
@@ -37,7 +37,7 @@ it.each([
   expect(await phone.recorder.checkStorage()).toBe(expectedResult);
 });
 
-it('refuses to start below 100 MB', async () => {
+test('refuses to start below 100 MB', async () => {
   setFreeMegabytes(99);
 
   await expect(phone.startEncounter()).rejects.toMatchObject({
@@ -45,7 +45,7 @@ it('refuses to start below 100 MB', async () => {
   });
 });
 
-it('stops with a notice, and keeps the saved audio, when the disk fills', async () => {
+test('stops with a notice, and keeps the saved audio, when the disk fills', async () => {
   const encounterId = await phone.startEncounter();
   await phone.playLines(12);
 
@@ -60,7 +60,7 @@ it('stops with a notice, and keeps the saved audio, when the disk fills', async 
   expect(await phone.getStatus(encounterId)).toBe('ready');
 });
 
-it('stops before the disk is full', async () => {
+test('stops before the disk is full', async () => {
   const encounterId = await phone.startEncounter();
 
   setFreeMegabytes(19);
@@ -70,7 +70,7 @@ it('stops before the disk is full', async () => {
   expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(9));
 });
 
-it('stops with a notice when the database cannot be written either', async () => {
+test('stops with a notice when the database cannot be written either', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   await phone.startEncounter();
   await phone.playLines(1);
@@ -88,7 +88,7 @@ it('stops with a notice when the database cannot be written either', async () =>
   expect(phone.services.microphone.isStarted()).toBe(false);
 });
 
-it('stops with a notice at exactly three hours', async () => {
+test('stops with a notice at exactly three hours', async () => {
   const encounterId = await phone.startEncounter();
   await phone.recorder.pause();
   await updateEncounter(phone.database, encounterId, { durationSec: 10795 });

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('startEncounter', () => {
-  it('records in the first spoken language', async () => {
+  test('records in the first spoken language', async () => {
     const encounterId = await phone.startEncounter({
       spokenLanguages: ['es', 'en'],
     });
@@ -28,7 +28,7 @@ describe('startEncounter', () => {
     });
   });
 
-  it('creates one encounter for two simultaneous calls', async () => {
+  test('creates one encounter for two simultaneous calls', async () => {
     const [, secondResult] = await Promise.allSettled([
       phone.startEncounter(),
       phone.startEncounter(),
@@ -38,7 +38,7 @@ describe('startEncounter', () => {
     expect(await listEncounters(phone.database)).toHaveLength(1);
   });
 
-  it.each(['microphone', 'backgroundTask'])(
+  test.each(['microphone', 'backgroundTask'])(
     'leaves no encounter when the %s fails to start',
     async serviceName => {
       jest
@@ -54,7 +54,7 @@ describe('startEncounter', () => {
 });
 
 describe('while recording', () => {
-  it('measures elapsed time in samples, not by the clock', async () => {
+  test('measures elapsed time in samples, not by the clock', async () => {
     await phone.startEncounter();
 
     await phone.playSamples(generateNoise(5000));
@@ -63,7 +63,7 @@ describe('while recording', () => {
     expect(phone.recorder.getState().elapsedMs).toBe(5000);
   });
 
-  it.each([
+  test.each([
     { amplitude: 5, expectedLevel: 0 },
     { amplitude: 600, expectedLevel: 0.5 },
     { amplitude: 30000, expectedLevel: 1 },
@@ -78,7 +78,7 @@ describe('while recording', () => {
     },
   );
 
-  it('loses no speech when the screen unmounts', async () => {
+  test('loses no speech when the screen unmounts', async () => {
     const encounterId = await phone.startEncounter();
     phone.recorder.setPartialResultsEnabled(true);
     await phone.playLines(2);
@@ -92,7 +92,7 @@ describe('while recording', () => {
 });
 
 describe('pause and resume', () => {
-  it('releases the microphone while paused', async () => {
+  test('releases the microphone while paused', async () => {
     const encounterId = await phone.startEncounter();
 
     await phone.recorder.pause();
@@ -101,7 +101,7 @@ describe('pause and resume', () => {
     expect(await phone.getStatus(encounterId)).toBe('paused');
   });
 
-  it('resumes in a language selected while paused', async () => {
+  test('resumes in a language selected while paused', async () => {
     const encounterId = await phone.startEncounter({
       spokenLanguages: ['en', 'es'],
     });
@@ -117,7 +117,7 @@ describe('pause and resume', () => {
     );
   });
 
-  it('stays paused when a call still has the microphone', async () => {
+  test('stays paused when a call still has the microphone', async () => {
     const encounterId = await phone.startEncounter();
     await phone.recorder.pause();
     jest
@@ -130,7 +130,7 @@ describe('pause and resume', () => {
     expect(await phone.getStatus(encounterId)).toBe('paused');
   });
 
-  it('resumes the current encounter after another device finished it', async () => {
+  test('resumes the current encounter after another device finished it', async () => {
     const encounterId = await phone.startEncounter();
     await phone.recorder.pause();
     await updateEncounter(phone.database, encounterId, {
@@ -146,7 +146,7 @@ describe('pause and resume', () => {
     });
   });
 
-  it("refuses to resume another device's encounter", async () => {
+  test("refuses to resume another device's encounter", async () => {
     const { id } = await insertEncounter(phone.database, { status: 'paused' });
 
     await expect(phone.recorder.resume(id)).rejects.toThrow(
@@ -156,7 +156,7 @@ describe('pause and resume', () => {
 });
 
 describe('stop', () => {
-  it('transcribes the open chunk and sets ready', async () => {
+  test('transcribes the open chunk and sets ready', async () => {
     const encounterId = await phone.recordEncounter(2);
 
     expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(2));
@@ -167,13 +167,13 @@ describe('stop', () => {
     });
   });
 
-  it('sets ready when nothing was captured', async () => {
+  test('sets ready when nothing was captured', async () => {
     const encounterId = await phone.recordEncounter(0);
 
     expect(await phone.getStatus(encounterId)).toBe('ready');
   });
 
-  it('resolves while file writes are still blocked', async () => {
+  test('resolves while file writes are still blocked', async () => {
     blockCalls(phone.services.fileSystem, 'appendFile');
 
     const encounterId = await phone.recordEncounter(2);
@@ -185,7 +185,7 @@ describe('stop', () => {
     });
   });
 
-  it('keeps the buffers that arrive before the microphone has stopped', async () => {
+  test('keeps the buffers that arrive before the microphone has stopped', async () => {
     const unblockMicrophone = blockCalls(phone.services.microphone, 'stop');
     const encounterId = await phone.recordEncounter(0);
 
@@ -196,7 +196,7 @@ describe('stop', () => {
     expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(1));
   });
 
-  it('changes nothing when it is repeated', async () => {
+  test('changes nothing when it is repeated', async () => {
     const encounterId = await phone.recordEncounter(1);
     const expectedEncounter = await phone.getEncounter(encounterId);
 
@@ -205,7 +205,7 @@ describe('stop', () => {
     expect(await phone.getEncounter(encounterId)).toEqual(expectedEncounter);
   });
 
-  it("finishes another device's encounter without stopping this recording", async () => {
+  test("finishes another device's encounter without stopping this recording", async () => {
     const { id } = await insertEncounter(phone.database, {
       status: 'paused',
       endedAt: null,

@@ -24,7 +24,7 @@ function hangNextCall(methodName) {
     .mockReturnValueOnce(new Promise(() => {}));
 }
 
-it('transcribes all audio, including the open chunk, after a kill at minute 45', async () => {
+test('transcribes all audio, including the open chunk, after a kill at minute 45', async () => {
   const lineCount = Math.ceil((45 * 60 * 1000) / LINE_DURATION_MS);
   const encounterId = await phone.startEncounter();
   await phone.playLines(lineCount);
@@ -35,7 +35,7 @@ it('transcribes all audio, including the open chunk, after a kill at minute 45',
   expect(await phone.listTexts(encounterId)).toHaveLength(lineCount);
 });
 
-it('pauses a killed recording, and loses less than a second', async () => {
+test('pauses a killed recording, and loses less than a second', async () => {
   const encounterId = await phone.startEncounter();
   await phone.playSamples(generateNoise(12750));
 
@@ -47,7 +47,7 @@ it('pauses a killed recording, and loses less than a second', async () => {
   });
 });
 
-it('resumes a recovered recording at its last time and language', async () => {
+test('resumes a recovered recording at its last time and language', async () => {
   const encounterId = await phone.startEncounter({
     spokenLanguages: ['en', 'es'],
   });
@@ -63,7 +63,7 @@ it('resumes a recovered recording at its last time and language', async () => {
   });
 });
 
-it('sets a recovered recording to ready on Stop', async () => {
+test('sets a recovered recording to ready on Stop', async () => {
   const encounterId = await phone.startEncounter();
   await phone.playLines(2);
   phone = await phone.relaunch();
@@ -73,7 +73,7 @@ it('sets a recovered recording to ready on Stop', async () => {
   expect(await phone.getStatus(encounterId)).toBe('ready');
 });
 
-it.each([
+test.each([
   ['before the next chunk has a file', 'writeFile'],
   ['while both chunks have the samples after the cut', 'writeAt'],
 ])(
@@ -93,7 +93,7 @@ it.each([
   },
 );
 
-it('removes a chunk that has a header and no samples', async () => {
+test('removes a chunk that has a header and no samples', async () => {
   const encounterId = await phone.startEncounter();
   hangNextCall('appendFile');
   await phone.playLines(1);
@@ -104,7 +104,7 @@ it('removes a chunk that has a header and no samples', async () => {
   expect(phone.services.fileSystem.listFilePaths()).toEqual([]);
 });
 
-it('finishes an encounter that was killed just after Stop', async () => {
+test('finishes an encounter that was killed just after Stop', async () => {
   hangNextCall('writeAt');
   const encounterId = await phone.recordEncounter(2);
 
@@ -114,7 +114,7 @@ it('finishes an encounter that was killed just after Stop', async () => {
   expect(await phone.getStatus(encounterId)).toBe('ready');
 });
 
-it("does not change the status of another device's recording", async () => {
+test("does not change the status of another device's recording", async () => {
   const { id } = await insertEncounter(phone.database, { status: 'recording' });
 
   phone = await phone.relaunch();

@@ -9,7 +9,7 @@ beforeEach(() => {
   jest.spyOn(services.database, 'open');
 });
 
-it('opens a new database with a 256-bit key', async () => {
+test('opens a new database with a 256-bit key', async () => {
   await openEncryptedDatabase(services);
 
   expect(services.database.open).toHaveBeenCalledWith({
@@ -17,7 +17,7 @@ it('opens a new database with a 256-bit key', async () => {
   });
 });
 
-it('opens an existing database with the same key', async () => {
+test('opens an existing database with the same key', async () => {
   await openEncryptedDatabase(services);
 
   await openEncryptedDatabase(services);
@@ -26,7 +26,7 @@ it('opens an existing database with the same key', async () => {
   expect(secondCall).toEqual(firstCall);
 });
 
-it('clears a token left by an earlier installation', async () => {
+test('clears a token left by an earlier installation', async () => {
   await services.keychain.setSecret(TOKEN_SECRET, 'stale-token');
 
   await openEncryptedDatabase(services);
@@ -34,7 +34,7 @@ it('clears a token left by an earlier installation', async () => {
   expect(await services.keychain.getSecret(TOKEN_SECRET)).toBeNull();
 });
 
-it('keeps the key when the keychain cannot be read', async () => {
+test('keeps the key when the keychain cannot be read', async () => {
   await openEncryptedDatabase(services);
   const key = await services.keychain.getSecret(DATABASE_KEY_SECRET);
   jest
@@ -46,7 +46,7 @@ it('keeps the key when the keychain cannot be read', async () => {
   expect(await services.keychain.getSecret(DATABASE_KEY_SECRET)).toBe(key);
 });
 
-it('creates no key for an existing database whose key is missing', async () => {
+test('creates no key for an existing database whose key is missing', async () => {
   await openEncryptedDatabase(services);
   await services.keychain.removeSecret(DATABASE_KEY_SECRET);
 

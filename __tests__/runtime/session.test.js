@@ -24,7 +24,7 @@ const revokeSession = () =>
 
 const readEncounter = id => getEncounter(phone.getRuntime().database, id);
 
-it('restores the session offline after a restart', async () => {
+test('restores the session offline after a restart', async () => {
   await phone.launcher.stop();
   phone.services.network.setOnline(false);
 
@@ -37,7 +37,7 @@ it('restores the session offline after a restart', async () => {
   });
 });
 
-it('keeps recording when the session is revoked', async () => {
+test('keeps recording when the session is revoked', async () => {
   await phone.getRuntime().recorder.startEncounter(buildEncounterInput());
 
   await revokeSession();
@@ -46,7 +46,7 @@ it('keeps recording when the session is revoked', async () => {
   expect(phone.services.microphone.isStarted()).toBe(true);
 });
 
-it('wipes the phone when the server reports that the account was deleted', async () => {
+test('wipes the phone when the server reports that the account was deleted', async () => {
   await phone.getRuntime().api.profile.deleteAccount();
 
   await waitFor(() => expect(useSessionStore.getState().user).toBeNull());
@@ -64,7 +64,7 @@ describe('after a 401 with an unsynced encounter', () => {
     await waitForSession({ status: 'signedOut', isSessionExpired: true });
   });
 
-  it('uploads it when the same user signs in', async () => {
+  test('uploads it when the same user signs in', async () => {
     await phone.signIn(phone.email);
 
     await waitFor(async () =>
@@ -72,7 +72,7 @@ describe('after a 401 with an unsynced encounter', () => {
     );
   });
 
-  it('tells a different user how many items a wipe would lose', async () => {
+  test('tells a different user how many items a wipe would lose', async () => {
     const confirmErase = jest.fn().mockResolvedValue(false);
 
     await phone.signIn(generateEmail(), confirmErase);
@@ -80,14 +80,14 @@ describe('after a 401 with an unsynced encounter', () => {
     expect(confirmErase).toHaveBeenCalledWith({ unsyncedCount: 1 });
   });
 
-  it('keeps it, signed out, when a different user declines the wipe', async () => {
+  test('keeps it, signed out, when a different user declines the wipe', async () => {
     await phone.signIn(generateEmail(), async () => false);
 
     expect(useSessionStore.getState().status).toBe('signedOut');
     expect(await readEncounter(encounterId)).not.toBeNull();
   });
 
-  it('erases it and signs in a different user who confirms', async () => {
+  test('erases it and signs in a different user who confirms', async () => {
     const email = generateEmail();
 
     await phone.signIn(email, async () => true);

@@ -35,18 +35,18 @@ const waitUntilSynced = () =>
   );
 
 describe('countUnsyncedItems', () => {
-  it('is zero when everything is on the server', async () => {
+  test('is zero when everything is on the server', async () => {
     expect(await runtime.account.countUnsyncedItems()).toBe(0);
   });
 
-  it('counts a recording in progress', async () => {
+  test('counts a recording in progress', async () => {
     await runtime.recorder.startEncounter(buildEncounterInput());
     await waitUntilSynced();
 
     expect(await runtime.account.countUnsyncedItems()).toBeGreaterThan(0);
   });
 
-  it('counts an encounter that waits for its speech model', async () => {
+  test('counts an encounter that waits for its speech model', async () => {
     services.recognizer.isLanguageAvailable.mockResolvedValue(false);
     const encounterId = await startRecording();
     await runtime.recorder.stop(encounterId);
@@ -60,7 +60,7 @@ describe('countUnsyncedItems', () => {
     expect(await runtime.account.countUnsyncedItems()).toBe(1);
   });
 
-  it('counts a queued draft', async () => {
+  test('counts a queued draft', async () => {
     services.network.setOnline(false);
     const { id: encounterId } = await insertEncounter(runtime.database);
     await queueDraftRequest(runtime.database, {
@@ -81,7 +81,7 @@ describe('signOut while offline and recording', () => {
     encounterId = await startRecording();
   });
 
-  it('returns to a first sign-in', async () => {
+  test('returns to a first sign-in', async () => {
     await runtime.account.signOut();
 
     expect(useSessionStore.getState()).toEqual(
@@ -89,14 +89,14 @@ describe('signOut while offline and recording', () => {
     );
   });
 
-  it('removes the rows', async () => {
+  test('removes the rows', async () => {
     await runtime.account.signOut();
 
     const { database } = phone.getRuntime();
     expect(await getEncounter(database, encounterId)).toBeNull();
   });
 
-  it('removes audio and PDFs', async () => {
+  test('removes audio and PDFs', async () => {
     await services.pdfRenderer.renderPdf({ html: 'note', fileName: 'note' });
 
     await runtime.account.signOut();
@@ -104,19 +104,19 @@ describe('signOut while offline and recording', () => {
     expect(services.fileSystem.listFilePaths()).toEqual([]);
   });
 
-  it('stops the microphone', async () => {
+  test('stops the microphone', async () => {
     await runtime.account.signOut();
 
     expect(services.microphone.isStarted()).toBe(false);
   });
 
-  it('removes the token', async () => {
+  test('removes the token', async () => {
     await runtime.account.signOut();
 
     expect(await services.keychain.getSecret(TOKEN_SECRET)).toBeNull();
   });
 
-  it('replaces the database key', async () => {
+  test('replaces the database key', async () => {
     const key = await services.keychain.getSecret(DATABASE_KEY_SECRET);
 
     await runtime.account.signOut();
@@ -126,7 +126,7 @@ describe('signOut while offline and recording', () => {
     );
   });
 
-  it('repeats a failed wipe on retry', async () => {
+  test('repeats a failed wipe on retry', async () => {
     jest
       .spyOn(services.database, 'remove')
       .mockRejectedValueOnce(new Error('EIO'));
@@ -138,7 +138,7 @@ describe('signOut while offline and recording', () => {
   });
 });
 
-it('ends the session on the server at sign-out', async () => {
+test('ends the session on the server at sign-out', async () => {
   const token = await services.keychain.getSecret(TOKEN_SECRET);
 
   await runtime.account.signOut();
@@ -151,7 +151,7 @@ it('ends the session on the server at sign-out', async () => {
   });
 });
 
-it('starts a new account for the same address after deleteAccount', async () => {
+test('starts a new account for the same address after deleteAccount', async () => {
   const deletedUserId = useSessionStore.getState().user.id;
 
   await runtime.account.deleteAccount();

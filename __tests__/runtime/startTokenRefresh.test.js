@@ -21,14 +21,14 @@ beforeEach(() => {
   startTokenRefresh({ services, api: { auth: { refreshToken } }, session });
 });
 
-it('saves a new token when the network returns', async () => {
+test('saves a new token when the network returns', async () => {
   services.network.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(session.saveToken).toHaveBeenCalledWith('new-token');
 });
 
-it.each([
+test.each([
   { elapsedMs: DAY_MS - 1, expectedCallCount: 1 },
   { elapsedMs: DAY_MS, expectedCallCount: 2 },
 ])(
@@ -43,7 +43,7 @@ it.each([
   },
 );
 
-it('tries again after a failure', async () => {
+test('tries again after a failure', async () => {
   refreshToken.mockRejectedValueOnce(new Error('network'));
   await returnToApp();
 
@@ -52,7 +52,7 @@ it('tries again after a failure', async () => {
   expect(session.saveToken).toHaveBeenCalledWith('new-token');
 });
 
-it('discards a token that arrives after sign-out', async () => {
+test('discards a token that arrives after sign-out', async () => {
   session.getToken.mockReturnValueOnce('old-token').mockReturnValue(null);
 
   await returnToApp();

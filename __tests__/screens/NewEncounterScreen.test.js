@@ -27,7 +27,7 @@ const findStartButton = ({ disabled }) =>
   screen.findByRole('button', { name: 'Start', disabled });
 
 describe('fields', () => {
-  it('starts with the defaults of the profile', async () => {
+  test('starts with the defaults of the profile', async () => {
     await openForm({
       user: buildUser({ defaultSetting: 'hospital', spokenLanguages: ['es'] }),
     });
@@ -38,7 +38,7 @@ describe('fields', () => {
     ).toHaveAccessibleName('Spanish');
   });
 
-  it.each([
+  test.each([
     ['Patient label', 'blank', '  ', /^Enter a label/],
     ['Patient label', 'too long', 'a'.repeat(61), /60 characters or fewer/],
     [
@@ -59,7 +59,7 @@ describe('fields', () => {
     },
   );
 
-  it('shows an error when no language is chosen', async () => {
+  test('shows an error when no language is chosen', async () => {
     await openForm();
     await pressByRole('checkbox', 'English');
 
@@ -70,7 +70,7 @@ describe('fields', () => {
     );
   });
 
-  it('accepts a label of 60 emoji between spaces', async () => {
+  test('accepts a label of 60 emoji between spaces', async () => {
     const patientLabel = '🩺'.repeat(60);
     await openForm({ patientLabel: ` ${patientLabel} ` });
 
@@ -81,7 +81,7 @@ describe('fields', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps typed text when the clinician declines to discard it', async () => {
+  test('keeps typed text when the clinician declines to discard it', async () => {
     await openForm({ patientLabel: 'AB' });
 
     await pressButton('Back');
@@ -90,7 +90,7 @@ describe('fields', () => {
     expect(screen.getByLabelText('Patient label')).toHaveDisplayValue('AB');
   });
 
-  it('says when a chosen language is not on the phone', async () => {
+  test('says when a chosen language is not on the phone', async () => {
     services.recognizer.isLanguageAvailable.mockImplementation(
       async language => language === 'en',
     );
@@ -105,7 +105,7 @@ describe('fields', () => {
 });
 
 describe('Start', () => {
-  it('is enabled on return from system settings with the permission granted', async () => {
+  test('is enabled on return from system settings with the permission granted', async () => {
     services.permissions.setStatus('denied');
     await openForm();
     await findStartButton({ disabled: true });
@@ -117,7 +117,7 @@ describe('Start', () => {
     expect(await findStartButton({ disabled: false })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [499, 'Storage is running low', false],
     [99, 'Not enough storage to record', true],
   ])(
@@ -132,7 +132,7 @@ describe('Start', () => {
     },
   );
 
-  it('says when the microphone cannot open', async () => {
+  test('says when the microphone cannot open', async () => {
     services.microphone.start = jest
       .fn()
       .mockRejectedValue(new Error('input is busy'));
@@ -145,7 +145,7 @@ describe('Start', () => {
     );
   });
 
-  it('is disabled until the other recording is stopped', async () => {
+  test('is disabled until the other recording is stopped', async () => {
     await openForm();
     await startRecording();
     await pressButton('Back');
@@ -175,7 +175,7 @@ describe('the next visit of an admission', () => {
     await screen.findByLabelText('Patient label');
   });
 
-  it('has the label and languages of the previous encounter', () => {
+  test('has the label and languages of the previous encounter', () => {
     expect(screen.getByLabelText('Patient label')).toHaveDisplayValue(
       'MG, bed 2',
     );
@@ -184,7 +184,7 @@ describe('the next visit of an admission', () => {
     ).toHaveAccessibleName('Spanish');
   });
 
-  it('joins the admission', async () => {
+  test('joins the admission', async () => {
     await startRecording();
     await pressButton('Stop');
 

@@ -2,7 +2,7 @@ import { classifySpeakers } from '@transcription/classifySpeakers';
 
 import { SCRIPTED_VISIT } from '../../dev/speech/scriptedVisit';
 
-it.each([
+test.each([
   ['en', 'How long have you had the cough?', 'clinician'],
   ['en', "I'm going to listen to your lungs.", 'clinician'],
   ['en', 'Take one tablet with food.', 'clinician'],
@@ -18,7 +18,7 @@ it.each([
   ]);
 });
 
-it.each(['en', 'es'])('labels the scripted visit in %s', language => {
+test.each(['en', 'es'])('labels the scripted visit in %s', language => {
   const texts = SCRIPTED_VISIT.map(line => line[language]);
 
   expect(classifySpeakers({ texts, language })).toEqual(
@@ -26,7 +26,7 @@ it.each(['en', 'es'])('labels the scripted visit in %s', language => {
   );
 });
 
-it.each([
+test.each([
   ['clinician', 'patient'],
   ['patient', 'clinician'],
 ])(
@@ -44,7 +44,7 @@ it.each([
   },
 );
 
-it('attributes a sentence with no cue to the speaker of the previous statement', () => {
+test('attributes a sentence with no cue to the speaker of the previous statement', () => {
   const texts = ['My whole arm hurts.', 'On the left side.'];
 
   expect(classifySpeakers({ texts, language: 'en' })).toEqual([
@@ -53,7 +53,7 @@ it('attributes a sentence with no cue to the speaker of the previous statement',
   ]);
 });
 
-it('uses questions and turn-taking in a language with no cues', () => {
+test('uses questions and turn-taking in a language with no cues', () => {
   const texts = ['Avez-vous de la fièvre ?', 'Depuis hier.'];
 
   expect(classifySpeakers({ texts, language: 'fr' })).toEqual([

@@ -17,7 +17,7 @@ beforeEach(async () => {
 const listPartialTexts = () =>
   phone.recorder.getState().partialResults.map(({ text }) => text);
 
-it('shows each finished utterance with its time, speaker and language', async () => {
+test('shows each finished utterance with its time, speaker and language', async () => {
   await phone.playLines(2);
 
   const [question, answer] = getScriptedTexts(2);
@@ -39,13 +39,13 @@ it('shows each finished utterance with its time, speaker and language', async ()
   ]);
 });
 
-it('does not store partial results', async () => {
+test('does not store partial results', async () => {
   await phone.playLines(2);
 
   expect(await phone.listTexts(encounterId)).toEqual([]);
 });
 
-it('shows each line exactly once as chunk results replace partial results', async () => {
+test('shows each line exactly once as chunk results replace partial results', async () => {
   for (let lineIndex = 0; lineIndex < 20; lineIndex++) {
     await phone.playLines(1, lineIndex);
 
@@ -57,7 +57,7 @@ it('shows each line exactly once as chunk results replace partial results', asyn
   }
 });
 
-it('decodes nothing early while disabled', async () => {
+test('decodes nothing early while disabled', async () => {
   const recognizeChunk = jest.spyOn(
     phone.services.recognizer,
     'recognizeChunk',
@@ -69,7 +69,7 @@ it('decodes nothing early while disabled', async () => {
   expect(recognizeChunk).not.toHaveBeenCalled();
 });
 
-it('shows the earlier speech of the open chunk when enabled again', async () => {
+test('shows the earlier speech of the open chunk when enabled again', async () => {
   phone.recorder.setPartialResultsEnabled(false);
   await phone.playLines(2);
 
@@ -79,7 +79,7 @@ it('shows the earlier speech of the open chunk when enabled again', async () => 
   expect(listPartialTexts()).toEqual(getScriptedTexts(3));
 });
 
-it('continues with the next utterance after a failed decode', async () => {
+test('continues with the next utterance after a failed decode', async () => {
   jest
     .spyOn(phone.services.recognizer, 'recognizeChunk')
     .mockRejectedValueOnce(new Error('decode failed'));
@@ -91,7 +91,7 @@ it('continues with the next utterance after a failed decode', async () => {
   );
 });
 
-it('discards a result that arrives after the next encounter has started', async () => {
+test('discards a result that arrives after the next encounter has started', async () => {
   const finishDecode = blockCalls(phone.services.recognizer, 'recognizeChunk');
   await phone.playLines(1);
   await phone.stopEncounter(encounterId);

@@ -51,19 +51,19 @@ const EXPECTED_TEXTS = [
   expect.stringMatching(/feel much better/i),
 ];
 
-it('returns one segment for each spoken sentence', async () => {
+test('returns one segment for each spoken sentence', async () => {
   expect(await transcribeAudio(question, generateNoise(600), answer)).toEqual(
     EXPECTED_TEXTS,
   );
 });
 
-it('keeps the speech that follows a long pause', async () => {
+test('keeps the speech that follows a long pause', async () => {
   expect(await transcribeAudio(question, generateNoise(18000), answer)).toEqual(
     EXPECTED_TEXTS,
   );
 });
 
-it('recognizes a voice at 2% of the usual amplitude', async () => {
+test('recognizes a voice at 2% of the usual amplitude', async () => {
   const quietAnswer = answer.map(sample => sample * 0.02);
 
   expect(await transcribeAudio(generateNoise(5000, 5), quietAnswer)).toEqual([
@@ -71,7 +71,7 @@ it('recognizes a voice at 2% of the usual amplitude', async () => {
   ]);
 });
 
-it('recognizes a voice over steady room noise', async () => {
+test('recognizes a voice over steady room noise', async () => {
   const samples = concatenateSamples([
     generateNoise(5000),
     question,
@@ -83,7 +83,7 @@ it('recognizes a voice over steady room noise', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['silence', 2],
   ['room noise', 1500],
 ])('returns no segments for five minutes of %s', async (_, amplitude) => {
@@ -92,7 +92,7 @@ it.each([
   ).toEqual([]);
 });
 
-it.each([25000, 25500, 26000])(
+test.each([25000, 25500, 26000])(
   'transcribes a dose across second 30 once and whole, in speech from %d ms',
   async startMs => {
     // The dose starts about 4 s into this sentence, which has no pause.

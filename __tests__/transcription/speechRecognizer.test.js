@@ -44,7 +44,7 @@ function recognizeChunk({
   return recognizer.recognizeChunk({ filePath: FILE_PATH, language });
 }
 
-it('aligns sentences with utterances when the model has no timestamps', async () => {
+test('aligns sentences with utterances when the model has no timestamps', async () => {
   expect(
     await recognizeChunk({ text: 'Do you have any chest pain? Not today.' }),
   ).toEqual([
@@ -53,7 +53,7 @@ it('aligns sentences with utterances when the model has no timestamps', async ()
   ]);
 });
 
-it('splits timestamped tokens at the end of a sentence', async () => {
+test('splits timestamped tokens at the end of a sentence', async () => {
   const segments = await recognizeChunk({
     tokens: [' Any', ' pa', 'in', '?', ' No', '.'],
     timestamps: [0, 0.3, 0.5, 0.6, 1.2, 1.4],
@@ -65,7 +65,7 @@ it('splits timestamped tokens at the end of a sentence', async () => {
   ]);
 });
 
-it('splits unpunctuated tokens at a pause, with times in the original audio', async () => {
+test('splits unpunctuated tokens at a pause, with times in the original audio', async () => {
   const segments = await recognizeChunk({
     text: 'tiene dolor no',
     tokens: ['▁tiene', '▁dolor', '▁no'],
@@ -78,7 +78,7 @@ it('splits unpunctuated tokens at a pause, with times in the original audio', as
   ]);
 });
 
-it('uses the text when byte-level tokens do not spell it', async () => {
+test('uses the text when byte-level tokens do not spell it', async () => {
   const segments = await recognizeChunk({
     text: 'é',
     tokens: ['<0xC3>', '<0xA9>'],
@@ -88,20 +88,20 @@ it('uses the text when byte-level tokens do not spell it', async () => {
   expect(segments).toMatchObject([{ text: 'é' }]);
 });
 
-it.each(['', ' [BLANK_AUDIO]', '...'])(
+test.each(['', ' [BLANK_AUDIO]', '...'])(
   'returns no segment for the text "%s"',
   async text => {
     expect(await recognizeChunk({ text })).toEqual([]);
   },
 );
 
-it('does not decode a chunk of steady noise', async () => {
+test('does not decode a chunk of steady noise', async () => {
   await fileSystem.writeFile(FILE_PATH, encodeWav(generateNoise(29000, 2000)));
 
   expect(await recognizeChunk({ text: 'Thanks for watching.' })).toEqual([]);
 });
 
-it('removes its temporary file when the decode fails', async () => {
+test('removes its temporary file when the decode fails', async () => {
   model.transcribeFile.mockRejectedValueOnce(new Error('decode failed'));
 
   await expect(recognizeChunk()).rejects.toThrow('decode failed');
@@ -110,7 +110,7 @@ it('removes its temporary file when the decode fails', async () => {
   );
 });
 
-it('rejects a truncated file before the engine reads it', async () => {
+test('rejects a truncated file before the engine reads it', async () => {
   await fileSystem.writeFile(
     FILE_PATH,
     encodeWav(TWO_UTTERANCES).subarray(0, 1000),
@@ -119,7 +119,7 @@ it('rejects a truncated file before the engine reads it', async () => {
   await expect(recognizeChunk()).rejects.toThrow('WAV file has 1000 bytes');
 });
 
-it.each([
+test.each([
   ['es-MX', true],
   ['ES', true],
   ['de', false],
@@ -127,7 +127,7 @@ it.each([
   expect(await recognizer.isLanguageAvailable(language)).toBe(expectedResult);
 });
 
-it('keeps the two most recently used models loaded', async () => {
+test('keeps the two most recently used models loaded', async () => {
   for (const language of ['en', 'es', 'en', 'fr', 'en']) {
     await recognizeChunk({ language });
   }

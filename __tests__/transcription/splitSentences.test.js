@@ -1,6 +1,6 @@
 import { splitSentences } from '@transcription/splitSentences';
 
-it.each([
+test.each([
   [['Any chest pain? ', 'No.']],
   [['Take 2.5 mg. ', 'Call us.']],
   [['See Dr. Lee on Monday.']],

@@ -21,14 +21,14 @@ beforeEach(async () => {
   phone = await startPipeline();
 });
 
-it('times segments from the start of the encounter', async () => {
+test('times segments from the start of the encounter', async () => {
   const encounterId = await phone.recordEncounter(12);
 
   const segments = await listSegments(phone.database, encounterId);
   expect(segments.at(-1).startMs).toBe(11 * LINE_DURATION_MS);
 });
 
-it("keeps the clinician's speaker correction when later chunks arrive", async () => {
+test("keeps the clinician's speaker correction when later chunks arrive", async () => {
   const encounterId = await phone.startEncounter();
   await phone.playLines(9);
   const { id } = (await listSegments(phone.database, encounterId)).at(-1);
@@ -53,7 +53,7 @@ describe('when the recognizer throws on the first chunk', () => {
     }
   }
 
-  it('transcribes it on the third attempt', async () => {
+  test('transcribes it on the third attempt', async () => {
     failDecodes(2);
 
     const encounterId = await phone.recordEncounter(12);
@@ -61,7 +61,7 @@ describe('when the recognizer throws on the first chunk', () => {
     expect(await phone.listTexts(encounterId)).toEqual(getScriptedTexts(12));
   });
 
-  it('continues with the later chunks after three failures', async () => {
+  test('continues with the later chunks after three failures', async () => {
     failDecodes(3);
 
     const encounterId = await phone.recordEncounter(12);
@@ -71,7 +71,7 @@ describe('when the recognizer throws on the first chunk', () => {
     );
   });
 
-  it('reports the missing time range', async () => {
+  test('reports the missing time range', async () => {
     failDecodes(3);
 
     const encounterId = await phone.recordEncounter(12);
@@ -85,7 +85,7 @@ describe('when the recognizer throws on the first chunk', () => {
     });
   });
 
-  it('inserts its text in spoken order on Retry', async () => {
+  test('inserts its text in spoken order on Retry', async () => {
     failDecodes(3);
     const encounterId = await phone.recordEncounter(12);
 
@@ -100,7 +100,7 @@ describe('when the recognizer throws on the first chunk', () => {
   });
 });
 
-it("keeps the failed chunk count of another device's encounter on Retry", async () => {
+test("keeps the failed chunk count of another device's encounter on Retry", async () => {
   const { id } = await insertEncounter(phone.database, { failedChunkCount: 1 });
 
   await phone.transcriptionQueue.retryFailedChunks(id);
@@ -108,7 +108,7 @@ it("keeps the failed chunk count of another device's encounter on Retry", async 
   expect((await phone.getEncounter(id)).failedChunkCount).toBe(1);
 });
 
-it('stops decoding a chunk that has crashed the app three times', async () => {
+test('stops decoding a chunk that has crashed the app three times', async () => {
   const recognizer = {
     isLanguageAvailable: async () => true,
     recognizeChunk: jest.fn(() => new Promise(() => {})),
@@ -127,7 +127,7 @@ it('stops decoding a chunk that has crashed the app three times', async () => {
   });
 });
 
-it('stores the segments once when their first transaction fails', async () => {
+test('stores the segments once when their first transaction fails', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const finishDecode = blockCalls(phone.services.recognizer, 'recognizeChunk');
   const encounterId = await phone.recordEncounter(2);
@@ -155,7 +155,7 @@ describe('a late result', () => {
     encounterId = await phone.recordEncounter(1);
   });
 
-  it('does not reach the next encounter', async () => {
+  test('does not reach the next encounter', async () => {
     const nextEncounterId = await phone.startEncounter();
 
     await deliverResult();
@@ -164,7 +164,7 @@ describe('a late result', () => {
     expect(await phone.listTexts(nextEncounterId)).toEqual([]);
   });
 
-  it('does not restore a deleted encounter', async () => {
+  test('does not restore a deleted encounter', async () => {
     await phone.audioStorage.deleteEncounter(encounterId);
 
     await deliverResult();
@@ -181,18 +181,18 @@ describe('an encounter whose speech model is missing', () => {
     encounterId = await phone.recordEncounter(2, { spokenLanguages: ['fr'] });
   });
 
-  it('waits as captured for that language', async () => {
+  test('waits as captured for that language', async () => {
     expect(await phone.getStatus(encounterId)).toBe('captured');
     expect(
       await listPendingChunkLanguages(phone.database, encounterId),
     ).toEqual(['fr']);
   });
 
-  it('counts toward the sign-out warning', async () => {
+  test('counts toward the sign-out warning', async () => {
     expect(await countUntranscribedChunks(phone.database)).toBe(1);
   });
 
-  it('does not block a later encounter in another language', async () => {
+  test('does not block a later encounter in another language', async () => {
     const laterEncounterId = await phone.recordEncounter(2);
 
     expect(await phone.getStatus(laterEncounterId)).toBe('ready');
@@ -210,7 +210,7 @@ describe('a backlog of chunks that take 5 s each', () => {
       );
   });
 
-  it.each([
+  test.each([
     ['active', 12],
     ['background', 4],
   ])(
@@ -225,7 +225,7 @@ describe('a backlog of chunks that take 5 s each', () => {
     },
   );
 
-  it('continues at once when the app returns to the foreground', async () => {
+  test('continues at once when the app returns to the foreground', async () => {
     phone.services.appState.setState('background');
     await phone.recordEncounter(12);
     await jest.advanceTimersByTimeAsync(6000);

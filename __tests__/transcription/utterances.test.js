@@ -12,7 +12,7 @@ const NOISE = 100;
 const SPEECH = 1e6;
 
 describe('findUtterances', () => {
-  it.each([
+  test.each([
     ['a quiet voice in a silent room', 0, 10],
     ['a voice over loud, steady noise', 1e6, 4e6],
   ])('finds %s', (_, noise, speech) => {
@@ -25,7 +25,7 @@ describe('findUtterances', () => {
     expect(findUtterances(energies)).toEqual([{ startMs: 1000, endMs: 3000 }]);
   });
 
-  it('finds a short, quiet answer after a loud question', () => {
+  test('finds a short, quiet answer after a loud question', () => {
     const energies = buildEnergies(
       [2000, SPEECH],
       [1000, NOISE],
@@ -36,7 +36,7 @@ describe('findUtterances', () => {
     expect(findUtterances(energies)[1]).toEqual({ startMs: 3000, endMs: 3150 });
   });
 
-  it('does not split at a pause below 500 ms', () => {
+  test('does not split at a pause below 500 ms', () => {
     const energies = buildEnergies(
       [1000, SPEECH],
       [450, NOISE],
@@ -46,19 +46,19 @@ describe('findUtterances', () => {
     expect(findUtterances(energies)).toEqual([{ startMs: 0, endMs: 2450 }]);
   });
 
-  it('finds nothing in an empty chunk', () => {
+  test('finds nothing in an empty chunk', () => {
     expect(findUtterances([])).toEqual([]);
   });
 });
 
 describe('findPartialRange', () => {
-  it('waits for the pause after an utterance', () => {
+  test('waits for the pause after an utterance', () => {
     const energies = buildEnergies([1000, NOISE], [2000, SPEECH], [450, NOISE]);
 
     expect(findPartialRange(energies, 0)).toBeNull();
   });
 
-  it('includes the silence around a finished utterance', () => {
+  test('includes the silence around a finished utterance', () => {
     const energies = buildEnergies([1000, NOISE], [2000, SPEECH], [500, NOISE]);
 
     expect(findPartialRange(energies, 0)).toEqual({
@@ -75,14 +75,14 @@ describe('findPartialRange', () => {
       [2000, SPEECH],
     );
 
-    it('cuts at the quietest point', () => {
+    test('cuts at the quietest point', () => {
       expect(findPartialRange(energies, 0)).toEqual({
         startMs: 1750,
         endMs: 7100,
       });
     });
 
-    it('continues from that cut', () => {
+    test('continues from that cut', () => {
       const finishedEnergies = [...energies, ...buildEnergies([500, NOISE])];
 
       expect(findPartialRange(finishedEnergies, 7100)).toEqual({

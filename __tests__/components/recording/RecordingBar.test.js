@@ -11,7 +11,7 @@ beforeEach(async () => {
   await pressButton('Back');
 });
 
-it('leads back to the recording', async () => {
+test('leads back to the recording', async () => {
   await pressButton('Return to the recording. Recording · JD, room 4');
 
   expect(
@@ -27,14 +27,14 @@ describe('after the session has expired', () => {
     await screen.findByLabelText('Work e-mail');
   });
 
-  it('shows the status with no patient label', async () => {
+  test('shows the status with no patient label', async () => {
     // Lets the bar read its encounter.
     await act(() => jest.runOnlyPendingTimersAsync());
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
 
-  it('stops the recording', async () => {
+  test('stops the recording', async () => {
     await pressButton('Stop');
 
     expect(services.microphone.isStarted()).toBe(false);

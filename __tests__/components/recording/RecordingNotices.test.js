@@ -35,7 +35,7 @@ describe.each([
     await screen.findByText(dialogTitle);
   });
 
-  it('continues on the Recording screen on Resume', async () => {
+  test('continues on the Recording screen on Resume', async () => {
     await pressButton('Resume');
 
     expect(
@@ -43,13 +43,13 @@ describe.each([
     ).toBeOnTheScreen();
   });
 
-  it('opens the Notes tab on Stop', async () => {
+  test('opens the Notes tab on Stop', async () => {
     await pressButton('Stop');
 
     expect(await screen.findByRole('tab', { name: 'Notes' })).toBeSelected();
   });
 
-  it('returns to Encounters with one Back after Stop', async () => {
+  test('returns to Encounters with one Back after Stop', async () => {
     await pressButton('Stop');
     await screen.findByText('Ready');
 
@@ -60,14 +60,14 @@ describe.each([
     ).toBeOnTheScreen();
   });
 
-  it('stays paused on Not now', async () => {
+  test('stays paused on Not now', async () => {
     await pressButton('Not now');
 
     expect(await screen.findByText('Paused')).toBeOnTheScreen();
   });
 });
 
-it('shows a notice when the recording reaches 3 hours', async () => {
+test('shows a notice when the recording reaches 3 hours', async () => {
   const { services } = await launchAfterKill({ durationSec: 3 * 60 * 60 - 1 });
   await pressButton('Resume');
   await screen.findByRole('button', { name: 'Pause' });
@@ -79,7 +79,7 @@ it('shows a notice when the recording reaches 3 hours', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a notice when the disk fills', async () => {
+test('shows a notice when the disk fills', async () => {
   const services = await renderRecording();
   jest
     .spyOn(services.fileSystem, 'appendFile')

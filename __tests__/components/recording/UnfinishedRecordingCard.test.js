@@ -17,14 +17,14 @@ describe('an encounter paused on this phone', () => {
     await pressButton(/JD, room 4/);
   });
 
-  it('resumes from its stored duration', async () => {
+  test('resumes from its stored duration', async () => {
     await pressButton('Resume');
 
     await screen.findByRole('button', { name: 'Pause' });
     expect(screen.getByRole('timer')).toHaveTextContent('2:00');
   });
 
-  it('becomes ready on Stop', async () => {
+  test('becomes ready on Stop', async () => {
     await pressButton('Stop');
 
     expect(await screen.findByText('Ready')).toBeOnTheScreen();
@@ -42,11 +42,11 @@ describe.each(['paused', 'captured'])(
       await screen.findByText('Not finished on another device');
     });
 
-    it('offers no Resume', () => {
+    test('offers no Resume', () => {
       expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
     });
 
-    it('becomes ready once the clinician confirms', async () => {
+    test('becomes ready once the clinician confirms', async () => {
       await pressButton('Finish with the text so far');
       await pressButton('Finish');
 

@@ -40,11 +40,11 @@ const waitUntilEnglishIsInstalled = () =>
   waitFor(() => expect(screen.queryByText(NOTICE_TITLE)).toBeNull());
 
 describe('SpeechModelNotice', () => {
-  it('says that a download waits for the network', () => {
+  test('says that a download waits for the network', () => {
     expect(screen.getByText('Will download when online')).toBeOnTheScreen();
   });
 
-  it('says when storage is too low for the download', async () => {
+  test('says when storage is too low for the download', async () => {
     services.deviceInfo.getFreeStorageBytes = async () => 0;
 
     await setOnline(services, true);
@@ -61,7 +61,7 @@ describe('SpeechModelList', () => {
     await pressButton(/Speech models/);
   });
 
-  it('shows the progress of a download', async () => {
+  test('shows the progress of a download', async () => {
     downloadFileRange
       .mockResolvedValueOnce(new Uint8Array(RANGE_SIZE_BYTES))
       .mockImplementationOnce(
@@ -81,7 +81,7 @@ describe('SpeechModelList', () => {
     ).toBeOnTheScreen();
   });
 
-  it('installs a failed download on Retry', async () => {
+  test('installs a failed download on Retry', async () => {
     downloadFileRange.mockRejectedValueOnce(new Error('connection reset'));
     await pressButton('Download Spanish');
 
@@ -92,7 +92,7 @@ describe('SpeechModelList', () => {
     ).toBeOnTheScreen();
   });
 
-  it('removes a language after confirmation', async () => {
+  test('removes a language after confirmation', async () => {
     await pressButton('Remove English');
     await pressButton('Remove');
 
@@ -101,7 +101,7 @@ describe('SpeechModelList', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers no download for a language that the server lacks', async () => {
+  test('offers no download for a language that the server lacks', async () => {
     await screen.findByText(/French.*Ask your IT team/);
 
     expect(

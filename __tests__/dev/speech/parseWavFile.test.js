@@ -36,7 +36,7 @@ function buildWav({
   return buildRiffChunk('RIFF', body, streamedSize);
 }
 
-it.each([
+test.each([
   ['extra RIFF chunks', {}],
   ['WAVE_FORMAT_EXTENSIBLE', { isExtensible: true }],
   ['streamed sizes of zero', { streamedSize: 0 }],
@@ -65,7 +65,7 @@ it.each([
   expect([...parseWavFile(buildWav(options))]).toEqual(SAMPLES);
 });
 
-it.each([
+test.each([
   ['A-law', 6, [0xd5, 0xaa, 0x2a], [8, 32256, -32256]],
   ['mu-law', 7, [0xff, 0x80, 0x00], [0, 32124, -32124]],
 ])('reads %s samples', (_, formatCode, bytes, expectedSamples) => {
@@ -78,17 +78,17 @@ it.each([
   expect([...parseWavFile(wav)]).toEqual(expectedSamples);
 });
 
-it("reads the app's own files", () => {
+test("reads the app's own files", () => {
   expect([...parseWavFile(encodeWav(new Int16Array(SAMPLES)))]).toEqual(
     SAMPLES,
   );
 });
 
-it('reads a file with no samples', () => {
+test('reads a file with no samples', () => {
   expect(parseWavFile(buildWav({ data: new Int16Array() }))).toHaveLength(0);
 });
 
-it.each([
+test.each([
   ['no RIFF WAVE header', Buffer.from('ID3')],
   ['no "data" chunk', buildWav().subarray(0, 40)],
   ['sample rate 44100 Hz', buildWav({ sampleRate: 44100 })],

@@ -72,7 +72,7 @@ function failSecondRange() {
     .mockRejectedValueOnce(new ApiError({ code: 'timeout' }));
 }
 
-it('describes each language from the manifest', () => {
+test('describes each language from the manifest', () => {
   expect(getLanguage('es')).toMatchObject({
     status: 'available',
     sizeBytes: 1000,
@@ -80,7 +80,7 @@ it('describes each language from the manifest', () => {
   expect(getLanguage('de').status).toBe('unavailable');
 });
 
-it('downloads the most specialized model in ranges', async () => {
+test('downloads the most specialized model in ranges', async () => {
   await addLanguages('en-US');
 
   expect(getLanguage('en').status).toBe('installed');
@@ -92,13 +92,13 @@ it('downloads the most specialized model in ranges', async () => {
   );
 });
 
-it('downloads a model once for two languages', async () => {
+test('downloads a model once for two languages', async () => {
   await addLanguages('es', 'fr');
 
   expect(listRequests()).toHaveLength(1);
 });
 
-it('does not install a model until its checksum is verified', async () => {
+test('does not install a model until its checksum is verified', async () => {
   blockCalls(fileSystem, 'hashFile');
 
   await addLanguages('es');
@@ -110,7 +110,7 @@ it('does not install a model until its checksum is verified', async () => {
   expect(await phone.services.recognizer.isLanguageAvailable('es')).toBe(false);
 });
 
-it('transcribes a captured encounter when its model arrives', async () => {
+test('transcribes a captured encounter when its model arrives', async () => {
   const encounterId = await phone.recordEncounter(1);
   expect(await phone.getStatus(encounterId)).toBe('captured');
 
@@ -120,7 +120,7 @@ it('transcribes a captured encounter when its model arrives', async () => {
   expect(await phone.getStatus(encounterId)).toBe('ready');
 });
 
-it('downloads a language that was added offline when the network returns', async () => {
+test('downloads a language that was added offline when the network returns', async () => {
   network.setOnline(false);
   await addLanguages('en');
   expect(getLanguage('en')).toMatchObject({
@@ -134,7 +134,7 @@ it('downloads a language that was added offline when the network returns', async
   expect(getLanguage('en').status).toBe('installed');
 });
 
-it('refuses a download that would leave too little storage to record', async () => {
+test('refuses a download that would leave too little storage to record', async () => {
   jest
     .spyOn(phone.services.deviceInfo, 'getFreeStorageBytes')
     .mockResolvedValue(101e6);
@@ -154,7 +154,7 @@ describe('a broken download', () => {
     await addLanguages('en');
   });
 
-  it('reports its error and progress', () => {
+  test('reports its error and progress', () => {
     expect(getLanguage('en')).toMatchObject({
       status: 'failed',
       errorCode: 'timeout',
@@ -162,7 +162,7 @@ describe('a broken download', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['on Retry', () => addLanguages('en')],
     ['after 30 s', () => jest.advanceTimersByTimeAsync(30000)],
     ['at the next launch', launchApp],
@@ -184,7 +184,7 @@ describe('a corrupt download', () => {
     await addLanguages('es');
   });
 
-  it('is removed and reported', () => {
+  test('is removed and reported', () => {
     expect(getLanguage('es')).toMatchObject({
       status: 'failed',
       errorCode: 'checksum_mismatch',
@@ -192,7 +192,7 @@ describe('a corrupt download', () => {
     expect(listModelFiles()).toEqual([]);
   });
 
-  it('is downloaded again only on Retry', async () => {
+  test('is downloaded again only on Retry', async () => {
     await jest.advanceTimersByTimeAsync(120000);
     expect(listRequests()).toHaveLength(1);
 
@@ -210,14 +210,14 @@ describe('a model that changed on the server', () => {
     server.models = [newModel];
   });
 
-  it('replaces the installed version', async () => {
+  test('replaces the installed version', async () => {
     await launchApp();
 
     const hashes = await Promise.all(listModelFiles().map(fileSystem.hashFile));
     expect(hashes).toEqual([hashArray(newModel.bytes)]);
   });
 
-  it('stays usable while the new version is incomplete', async () => {
+  test('stays usable while the new version is incomplete', async () => {
     failSecondRange();
 
     await launchApp();
@@ -225,7 +225,7 @@ describe('a model that changed on the server', () => {
     expect(getLanguage('en').status).toBe('installed');
   });
 
-  it('stays usable when the server no longer lists any model', async () => {
+  test('stays usable when the server no longer lists any model', async () => {
     server.models = [];
 
     await launchApp();
@@ -235,7 +235,7 @@ describe('a model that changed on the server', () => {
 });
 
 describe('removeLanguage', () => {
-  it('removes the model offline, with no manifest', async () => {
+  test('removes the model offline, with no manifest', async () => {
     await addLanguages('en');
     network.setOnline(false);
     await launchApp();
@@ -246,7 +246,7 @@ describe('removeLanguage', () => {
     expect(getLanguage('en').status).toBe('unknown');
   });
 
-  it('keeps a model that another added language needs', async () => {
+  test('keeps a model that another added language needs', async () => {
     await addLanguages('es', 'fr');
 
     await phone.speechModels.removeLanguage('es');
@@ -258,7 +258,7 @@ describe('removeLanguage', () => {
     expect(getLanguage('es').isRemovable).toBe(false);
   });
 
-  it('cancels a download in progress', async () => {
+  test('cancels a download in progress', async () => {
     const finishRequest = blockCalls(server.speechModels, 'downloadFileRange');
     await addLanguages('en');
 
