@@ -1,5 +1,6 @@
 // Command dev runs the server for development. It hands in a mailer that logs codes,
-// a test login, no rate limits, and a drafter that needs no language model.
+// a test login, no rate limits, and a drafter that needs no language model. It also
+// serves pprof profiles at /dev/cpu-profile and /dev/heap-profile.
 package main
 
 import (

@@ -15,8 +15,9 @@ CREATE TABLE draft_requests (
     is_finished boolean NOT NULL DEFAULT false,
     error_code text NOT NULL DEFAULT '',
     error_message text NOT NULL DEFAULT '',
-    PRIMARY KEY (user_id, id),
+    -- No index starts with user_id, for the reason given in the first migration.
+    PRIMARY KEY (id, user_id),
     FOREIGN KEY (user_id, encounter_id) REFERENCES encounters ON DELETE CASCADE
 );
-CREATE INDEX draft_requests_by_encounter ON draft_requests (user_id, encounter_id);
+CREATE INDEX draft_requests_by_encounter ON draft_requests (encounter_id, user_id);
 CREATE INDEX unfinished_draft_requests ON draft_requests (lease_expires_at) WHERE NOT is_finished;

@@ -1,5 +1,6 @@
 // Package test holds the API tests and their harness. They run on the PostgreSQL at
-// DATABASE_URL and the Redis at REDIS_URL, with one temporary database per test.
+// DATABASE_URL and the Redis at REDIS_URL, with one temporary database per test. A test
+// that crashes or restores a service starts its own.
 package test
 
 import (

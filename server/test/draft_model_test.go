@@ -66,8 +66,8 @@ func TestModelErrorBodyReachesNeitherTheLogNorTheReply(t *testing.T) {
 	fixture := startDraftFixture(t, useModel(endpoint))
 
 	message := RequireError(t, fixture.client.postDraft(buildDraftRequest("r1")), http.StatusBadGateway, domain.CodeModelFailed)
-	fixture.server.Stop()
 
-	assert.Contains(t, fixture.server.Logs.String(), "status 500")
-	assert.NotContains(t, fixture.server.Logs.String()+message, "lisinopril")
+	logs := stopAndReadLogs(fixture.server)
+	assert.Contains(t, logs, "status 500")
+	assert.NotContains(t, logs+message, "lisinopril")
 }

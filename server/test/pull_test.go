@@ -13,14 +13,6 @@ import (
 	"windrow/server/internal/openapi"
 )
 
-func collectSegments(pages []openapi.SyncPage) []openapi.TranscriptSegment {
-	var segments []openapi.TranscriptSegment
-	for _, page := range pages {
-		segments = append(segments, page.Segments...)
-	}
-	return segments
-}
-
 func TestPullWithNothingNewKeepsTheCursor(t *testing.T) {
 	t.Parallel()
 	client := signInWithEncounter(t)

@@ -1,7 +1,6 @@
 package test
 
 import (
-	"slices"
 	"testing"
 	"time"
 
@@ -11,15 +10,7 @@ import (
 	"windrow/server/internal/openapi"
 )
 
-const maxBatchSize = 500
-
 var emptyBatchResult = openapi.SegmentBatchResult{Segments: []openapi.TranscriptSegment{}, DeletedIds: []string{}}
-
-func uploadInBatches(client Client, segments []openapi.TranscriptSegment) {
-	for batch := range slices.Chunk(segments, maxBatchSize) {
-		client.UploadSegments(batch...)
-	}
-}
 
 func editSegment(segment openapi.TranscriptSegment) openapi.TranscriptSegment {
 	segment.Text = "Make that five milligrams."

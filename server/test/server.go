@@ -4,7 +4,6 @@ import (
 	"context"
 	"log/slog"
 	"net"
-	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -88,22 +87,4 @@ func listenOnLoopback(t testing.TB) net.Listener {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	return listener
-}
-
-// LogBuffer collects an instance's log, and is safe for concurrent use.
-type LogBuffer struct {
-	mutex sync.Mutex
-	text  strings.Builder
-}
-
-func (b *LogBuffer) Write(record []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.text.Write(record)
-}
-
-func (b *LogBuffer) String() string {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.text.String()
 }

@@ -3,18 +3,14 @@ package test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"windrow/server/internal/domain"
 	"windrow/server/internal/openapi"
 	"windrow/server/internal/postgres"
 	"windrow/server/internal/wiring"
 )
-
-const day = 24 * time.Hour
 
 func listSessions(t *testing.T, client Client) []openapi.Session {
 	t.Helper()
@@ -37,11 +33,6 @@ func refreshToken(t *testing.T, client Client) Client {
 	t.Helper()
 	client.Token = Decode[openapi.RefreshedToken](t, client.Post("/auth/refresh", nil)).Token
 	return client
-}
-
-func requireUnauthorized(t *testing.T, response Response) {
-	t.Helper()
-	RequireError(t, response, http.StatusUnauthorized, domain.CodeUnauthorized)
 }
 
 func TestSessionListMarksOnlyTheCallerAsCurrent(t *testing.T) {

@@ -4,17 +4,23 @@ import (
 	"encoding/json"
 	"maps"
 	"net/http"
+	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"windrow/server/internal/domain"
+	"windrow/server/internal/openapi"
 )
 
 const (
 	leeEmail   = "lee@example.org"
 	ortizEmail = "ortiz@example.org"
+
+	day          = 24 * time.Hour
+	maxBatchSize = 500
 )
 
 // signInToNewServer is for a test that needs one device and nothing else.
@@ -74,4 +80,27 @@ func sendConcurrently(t *testing.T, requestCount int, send func(index int) (Resp
 		countByStatus[status]++
 	}
 	return countByStatus
+}
+
+func requireUnauthorized(t *testing.T, response Response) {
+	t.Helper()
+	RequireError(t, response, http.StatusUnauthorized, domain.CodeUnauthorized)
+}
+
+func uploadInBatches(client Client, segments []openapi.TranscriptSegment) {
+	for batch := range slices.Chunk(segments, maxBatchSize) {
+		client.UploadSegments(batch...)
+	}
+}
+
+func collectSegments(pages []openapi.SyncPage) []openapi.TranscriptSegment {
+	var segments []openapi.TranscriptSegment
+	for _, page := range pages {
+		segments = append(segments, page.Segments...)
+	}
+	return segments
+}
+
+func countChanges(page openapi.SyncPage) int {
+	return len(page.Encounters) + len(page.Segments) + len(page.Notes) + len(page.Deletions)
 }

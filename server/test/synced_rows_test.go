@@ -60,7 +60,3 @@ func (r syncedRow) decodeCounter(t *testing.T, response Response) int {
 	t.Helper()
 	return int(Decode[jsonObject](t, response)[r.counterName].(float64))
 }
-
-func countChanges(page openapi.SyncPage) int {
-	return len(page.Encounters) + len(page.Segments) + len(page.Notes) + len(page.Deletions)
-}

@@ -3,16 +3,11 @@ package auth
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
 	"log/slog"
-	"strings"
 	"time"
 
 	"windrow/server/internal/postgres"
 )
-
-const cleanupInterval = 15 * time.Minute
 
 // Mailer delivers sign-in codes.
 type Mailer interface {
@@ -65,36 +60,6 @@ func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
 	return nil
 }
 
-// RunCleanup deletes expired rows periodically, until ctx is cancelled.
-func (s *Service) RunCleanup(ctx context.Context) {
-	ticks := time.Tick(cleanupInterval)
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticks:
-			if err := s.store.DeleteExpiredRows(ctx, s.getNow()); err != nil {
-				s.options.Logger.Warn("deleting expired rows failed", "error", err)
-			}
-		}
-	}
-}
-
 func (s *Service) getNow() time.Time {
 	return s.options.GetNow().Truncate(time.Millisecond)
-}
-
-// computeHash is keyed, because an unkeyed hash of a code or an address is reversed by trying them all.
-func (s *Service) computeHash(parts ...string) []byte {
-	mac := hmac.New(sha256.New, s.options.Secret)
-	mac.Write([]byte(strings.Join(parts, "\x00")))
-	return mac.Sum(nil)
-}
-
-func (s *Service) hashEmail(email string) []byte {
-	return s.computeHash("email", email)
-}
-
-func (s *Service) hashCode(email, code string) []byte {
-	return s.computeHash("code", email, code)
 }

@@ -9,7 +9,6 @@ import (
 const (
 	SpeakerClinician = "clinician"
 	SpeakerPatient   = "patient"
-	SpeakerOther     = "other"
 )
 
 // SegmentSourceTyped marks a segment that the clinician typed instead of speaking.

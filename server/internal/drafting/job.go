@@ -16,7 +16,7 @@ const (
 )
 
 // RunJob runs the job of key, unless it is finished or another worker holds it.
-// A job that is interrupted stays unfinished, so its request can enqueue it again.
+// A job that is interrupted stays unfinished, so it is enqueued again when its lease expires.
 func (s *Service) RunJob(ctx context.Context, key domain.DraftRequestKey) error {
 	job, err := s.store.ClaimDraftJob(ctx, key, s.timeouts.Lease)
 	if err != nil || job == nil {

@@ -13,7 +13,7 @@ import (
 	"windrow/server/internal/openapi"
 )
 
-// statusClientClosedRequest is nginx's status for a client that left. It appears only in the log.
+// statusClientClosedRequest is nginx's status for a client that disconnected. It appears only in the log.
 const statusClientClosedRequest = 499
 
 var statusByErrorCode = map[domain.ErrorCode]int{

@@ -13,8 +13,8 @@ import (
 	"windrow/server/migrations"
 )
 
-// Migrate applies the pending migrations. Instances that start together take turns
-// on an advisory lock.
+// Migrate applies the pending migrations. Instances that start together are serialized
+// by an advisory lock.
 func Migrate(pool *pgxpool.Pool) error {
 	migrator, err := NewMigrator(pool)
 	if err != nil {

@@ -27,3 +27,13 @@ func NewStore(pool *pgxpool.Pool, deploymentID string, publisher RevisionPublish
 func (s *Store) Ping(ctx context.Context) error {
 	return translateError(s.pool.Ping(ctx))
 }
+
+// AccountStore reads and writes users, sessions, sign-in codes and rate limit windows.
+type AccountStore struct {
+	pool *pgxpool.Pool
+}
+
+// NewAccountStore returns an AccountStore on a migrated database.
+func NewAccountStore(pool *pgxpool.Pool) *AccountStore {
+	return &AccountStore{pool: pool}
+}

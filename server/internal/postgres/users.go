@@ -2,11 +2,9 @@ package postgres
 
 import (
 	"context"
-	"crypto/sha256"
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"windrow/server/internal/domain"
 )
@@ -35,16 +33,6 @@ func queryUser(ctx context.Context, db querier, sql string, args ...any) (domain
 
 func getUser(ctx context.Context, db querier, userID string) (domain.User, error) {
 	return queryUser(ctx, db, `SELECT `+userColumns+` FROM users WHERE id = $1`, userID)
-}
-
-// AccountStore reads and writes users, sessions, sign-in codes and rate limit windows.
-type AccountStore struct {
-	pool *pgxpool.Pool
-}
-
-// NewAccountStore returns an AccountStore on a migrated database.
-func NewAccountStore(pool *pgxpool.Pool) *AccountStore {
-	return &AccountStore{pool: pool}
 }
 
 // GetUser returns the authenticated user with userID.
@@ -78,31 +66,4 @@ func (s *AccountStore) UpdateProfile(
 		WHERE id = $1
 		RETURNING `+userColumns,
 		userID, p.DisplayName, p.Credential, p.DefaultSetting, p.SpokenLanguages, p.OutputLanguage, autoDeleteAudio)
-}
-
-// DeleteUser removes every row of the user and of emailHash, and records the deletion
-// under a hash of userID.
-func (s *AccountStore) DeleteUser(ctx context.Context, userID string, emailHash []byte) error {
-	// A batch is one transaction. The user's other rows are deleted through their foreign keys.
-	batch := &pgx.Batch{}
-	batch.Queue(`DELETE FROM users WHERE id = $1`, userID)
-	batch.Queue(`DELETE FROM sign_in_codes WHERE email_hash = $1`, emailHash)
-	batch.Queue(`DELETE FROM rate_limit_windows WHERE subject_hash = $1`, emailHash)
-	batch.Queue(`INSERT INTO account_deletions (user_id_hash) VALUES ($1) ON CONFLICT DO NOTHING`, hashUserID(userID))
-	return translateError(s.pool.SendBatch(ctx, batch).Close())
-}
-
-// HasAccountDeletion reports whether DeleteUser ran for userID. A user who is merely
-// absent, as after a restore from backup, has no such record.
-func (s *AccountStore) HasAccountDeletion(ctx context.Context, userID string) (bool, error) {
-	var hasDeletion bool
-	err := s.pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM account_deletions WHERE user_id_hash = $1)`,
-		hashUserID(userID)).Scan(&hasDeletion)
-	return hasDeletion, translateError(err)
-}
-
-// hashUserID needs no key, because user ids are random.
-func hashUserID(userID string) []byte {
-	hash := sha256.Sum256([]byte(userID))
-	return hash[:]
 }

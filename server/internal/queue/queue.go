@@ -19,7 +19,7 @@ const (
 	draftTaskType = "draft"
 	redisTimeout  = 2 * time.Second
 	// uniquenessPeriod limits how often a waiting request adds a task for the same job. A TaskID
-	// cannot do this, because it stays taken after a dead worker's task is archived.
+	// cannot do this, because it stays taken after a crashed worker's task is archived.
 	uniquenessPeriod = 5 * time.Second
 )
 
@@ -61,38 +61,4 @@ func (q *Queue) EnqueueJob(ctx context.Context, key domain.DraftRequestKey) erro
 		return fmt.Errorf("%w: %w", domain.Errorf(domain.CodeQueueUnavailable, "the job queue cannot reach Redis"), err)
 	}
 	return nil
-}
-
-// PublishJobEnd wakes the requests that wait for key, on every instance.
-func (q *Queue) PublishJobEnd(ctx context.Context, key domain.DraftRequestKey) {
-	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
-	defer cancel()
-	if err := q.redisClient.Publish(ctx, q.getChannelName(key), "").Err(); err != nil {
-		q.logger.WarnContext(ctx, "publish of job end failed", "error", err)
-	}
-}
-
-// SubscribeToJobEnd returns a channel that receives once, at the next PublishJobEnd
-// of key. It receives nothing if Redis is down. The subscription ends with ctx.
-func (q *Queue) SubscribeToJobEnd(ctx context.Context, key domain.DraftRequestKey) <-chan struct{} {
-	subscribeCtx, cancel := context.WithTimeout(ctx, redisTimeout)
-	defer cancel()
-	subscription := q.redisClient.Subscribe(subscribeCtx, q.getChannelName(key))
-	context.AfterFunc(ctx, func() { _ = subscription.Close() })
-
-	jobEnded := make(chan struct{}, 1)
-	// The first reply confirms the subscription.
-	if _, err := subscription.Receive(subscribeCtx); err != nil {
-		return jobEnded
-	}
-	go func() {
-		if _, err := subscription.ReceiveMessage(ctx); err == nil {
-			jobEnded <- struct{}{}
-		}
-	}()
-	return jobEnded
-}
-
-func (q *Queue) getChannelName(key domain.DraftRequestKey) string {
-	return q.name + ":" + key.UserID + ":" + key.RequestID
 }
