@@ -41,6 +41,7 @@ func isPhraseContradicted(statement passage, start, end int, evidence passage) b
 		case isConfirmed || isNewNegatedWord:
 			voteCount--
 		case len(mentions) == 0 || len(certainMentions) < len(mentions):
+		case stated.isBodyPart: // "The arm is not numb" agrees with "no arm numbness".
 		case stated.isMedication() || stated.isFinding:
 			return true
 		default:

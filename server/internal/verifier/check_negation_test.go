@@ -40,6 +40,7 @@ func TestReversedOrderIsUnsupported(t *testing.T) {
 		{"Hold the aspirin and the Plavix for five days.", "Continue Plavix."},
 		{"You can't take ibuprofen.", "Take ibuprofen."},
 		{"Don't drink alcohol or take ibuprofen.", "Take ibuprofen."},
+		{"I wouldn't recommend the ibuprofen.", "Take ibuprofen."},
 		{"Why don't we try Tylenol.", "Avoid Tylenol."},
 		{"Don't stop the Plavix.", "Stop taking Plavix."},
 		{"Don't take any ibuprofen.", "[es] Tome ibuprofeno."},
@@ -57,6 +58,7 @@ func TestMatchingPolarityIsSupported(t *testing.T) {
 		{"The strep test was negative.", "You do not have strep."},
 		{"Don't stop the Plavix.", "Keep taking Plavix."},
 		{"Stop the ibuprofen.", "Do not take ibuprofen."},
+		{"No ibuprofen, Tylenol for pain.", "Take Tylenol for pain."},
 		{"No fever, and the cough is better.", "Cough is improving."},
 	})
 }

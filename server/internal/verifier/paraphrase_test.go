@@ -113,6 +113,8 @@ func TestHospitalRoundStatementIsSupported(t *testing.T) {
 		{"Have you missed any doses of the Eliquis? | No.", "Takes Eliquis as prescribed."},
 		{"Any allergies? | Penicillin gives me hives.", "Penicillin allergy (hives)."},
 		{"I can't take codeine.", "Avoid codeine."},
+		{"I can't take codeine, I'm allergic.", "Codeine allergy."},
+		{"There is no arm numbness.", "The arm is not numb."},
 		{"Calcium is a little low.", "Mild hypocalcemia."},
 		{"Amlodipine will relax your blood vessels.", "Start amlodipine, a calcium channel blocker."},
 		{"[es] Sí, tomo veinte miligramos de lisinopril.", "Lisinopril 20 mg."},
