@@ -15,6 +15,9 @@ func TestNormalizeEmailAcceptsAnAddressAsPeopleTypeIt(t *testing.T) {
 		" Dr.Lee@Example.ORG ":        "dr.lee@example.org",
 		"\u202Alee@example.org\u00A0": "lee@example.org",
 		"O'Brien+ward@example.org\n":  "o'brien+ward@example.org",
+		"o’brien@example.org":         "o'brien@example.org",
+		"dr.\u200Blee@example.org":    "dr.lee@example.org",
+		"ＬＥＥ＠example.org":             "lee@example.org",
 		"Jose\u0301@example.org":      "jos\u00E9@example.org",
 	} {
 		actual, err := NormalizeEmail(typedEmail)
@@ -29,6 +32,7 @@ func TestNormalizeEmailRefusesAnythingButOneBareAddress(t *testing.T) {
 		"",
 		"lee",
 		"lee@",
+		"lee\u00A0@example.org",
 		"Lee <lee@example.org>",
 		"lee@example.org, ortiz@example.org",
 		"lee@example.org\r\nBcc: ortiz@example.org",
