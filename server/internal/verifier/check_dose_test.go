@@ -47,6 +47,13 @@ func TestDoseInAnotherUnitIsUnsupported(t *testing.T) {
 	})
 }
 
+func TestTabletCountDraftedAsAStrengthIsUnsupported(t *testing.T) {
+	assertReason(t, ReasonUnit, []statementCase{
+		{"Take two paracetamol at night.", "Paracetamol 2 g at night."},
+		{"You can take three ibuprofen.", "Ibuprofen 3 mg."},
+	})
+}
+
 func TestEquivalentDoseIsSupported(t *testing.T) {
 	assertReason(t, supported, []statementCase{
 		{"Ceftriaxone one gram.", "Ceftriaxone 1,000 mg."},

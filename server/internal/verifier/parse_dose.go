@@ -9,6 +9,9 @@ const (
 	maxScheduleContentWords = 4
 )
 
+// tabletCounts tells "two Tylenol", a count, from the strengths "forty Lasix" and "1.5 Coumadin".
+var tabletCounts = []float64{1, 2, 3, 4}
+
 // bindMedications gives each dose, schedule and duration the medication that it belongs to.
 func bindMedications(tokens passage) {
 	var (
@@ -36,6 +39,9 @@ func bindMedications(tokens passage) {
 			bindToOnlyMedication(tokens, index)
 			continue
 		}
+		if isTabletCountAt(tokens, index) {
+			token.quantity.unit = unit{dimensionDoseForm, 1}
+		}
 		isDoseExpected := medicationName != "" && medicationName != dosedName && !tokens[anchorIndex:index].containsRole(roleSentenceEnd|roleAnd)
 		if name := findFollowingMedication(tokens, index, isDoseExpected); name != "" {
 			token.quantity.medicationName = name
@@ -47,6 +53,12 @@ func bindMedications(tokens passage) {
 			dosedName = token.quantity.medicationName
 		}
 	}
+}
+
+func isTabletCountAt(tokens passage, index int) bool {
+	quantity := tokens[index].quantity
+	return !quantity.hasUnit() && slices.Contains(tabletCounts, quantity.number) &&
+		tokens.getToken(index+1).isMedication() && !tokens.getToken(index-1).isMedication()
 }
 
 // isReplacedMedication matches the second name in "losartan instead of lisinopril, 50 mg".
