@@ -80,7 +80,7 @@ module.exports = {
       files: ['./*.js', '{__tests__,bench,dev,e2e,scripts}/**'],
       env: { node: true },
     },
-    { files: ['__tests__/**'], env: { jest: true } },
+    { files: ['__tests__/**', 'bench/screens/**'], env: { jest: true } },
     { files: ['dev/preview/**', 'e2e/**'], env: { browser: true } },
     {
       files: ['App.js', 'src/**'],

@@ -4,7 +4,8 @@ import { createFakeDeviceInfo } from '../../dev/standIns/createFakeDeviceInfo';
 import { createFakeNetwork } from '../../dev/standIns/createFakeNetwork';
 import { createTestServices } from '../support/createTestServices';
 import { pressButton } from '../support/pressByRole';
-import { launchApp, storeSession } from '../support/renderApp';
+import { launchApp } from '../support/renderApp';
+import { storeSession } from '../support/storeSession';
 
 async function submitEmail(email) {
   await fireEvent.changeText(

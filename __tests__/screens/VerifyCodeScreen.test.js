@@ -5,7 +5,8 @@ import { TOKEN_SECRET } from '@runtime/secretNames';
 import { createTestServices } from '../support/createTestServices';
 import { buildEncounterInput, buildUser } from '../support/factories';
 import { pressButton } from '../support/pressByRole';
-import { launchApp, storeSession } from '../support/renderApp';
+import { launchApp } from '../support/renderApp';
+import { storeSession } from '../support/storeSession';
 import { stubApi } from '../support/stubApi';
 
 let auth;

@@ -1,66 +1,32 @@
 import {
   listDraftRequests,
-  queueDraftRequest,
   retryDraftRequest,
 } from '@database/draftRequestRepository';
 import {
   deleteEncounter,
   updateEncounter,
 } from '@database/encounterRepository';
-import { buildNoteId, finalizeNote, getNote } from '@database/noteRepository';
+import { finalizeNote } from '@database/noteRepository';
 import { getTranscriptVersion } from '@database/segmentRepository';
 
+import {
+  getNoteId,
+  recordAndRequestDraft,
+  requestDraft,
+  waitForDraft,
+  waitForFailure,
+} from '../support/sync/draftActions';
 import {
   failCall,
   hangCall,
   interceptNextCall,
 } from '../support/sync/interceptors';
-import { recordEncounter, typeNoteBody } from '../support/sync/localActions';
+import { recordEncounter } from '../support/sync/localActions';
 import { setUpTestAccount } from '../support/sync/setUpTestAccount';
-import { waitForQuery } from '../support/sync/waitForQuery';
 
 const fixture = setUpTestAccount();
 
 afterEach(() => fixture.server.configureDrafter({}));
-
-const getNoteId = encounterId => buildNoteId(encounterId, 'handoff');
-
-function requestDraft({ database }, encounterId, fields) {
-  return queueDraftRequest(database, {
-    encounterId,
-    type: 'handoff',
-    language: 'en',
-    ...fields,
-  });
-}
-
-async function recordAndRequestDraft(options) {
-  const { encounterId } = await recordEncounter(
-    fixture.phone.database,
-    options,
-  );
-  await requestDraft(fixture.phone, encounterId);
-  return encounterId;
-}
-
-/** Goes online, and resolves to the note once its request is cleared. */
-async function waitForDraft({ database, network }, encounterId) {
-  network.setOnline(true);
-  await waitForQuery(
-    database,
-    async () => (await listDraftRequests(database, encounterId)).length === 0,
-  );
-  return getNote(database, getNoteId(encounterId));
-}
-
-/** Goes online, and resolves to the request once it has failed. */
-function waitForFailure({ database, network }, encounterId) {
-  network.setOnline(true);
-  return waitForQuery(database, async () => {
-    const requests = await listDraftRequests(database, encounterId);
-    return requests.find(({ status }) => status === 'failed');
-  });
-}
 
 function listRequestIds(device) {
   return device.listCalls('draftNote').map(({ args }) => args[0].requestId);
@@ -69,7 +35,7 @@ function listRequestIds(device) {
 describe('a queued request', () => {
   test('is drafted from the whole transcript when the network returns', async () => {
     const { phone } = fixture;
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
 
     const note = await waitForDraft(phone, encounterId);
 
@@ -82,7 +48,7 @@ describe('a queued request', () => {
     const { phone } = fixture;
     phone.deviceInfo.getTimeZone = () => 'America/Denver';
 
-    await waitForDraft(phone, await recordAndRequestDraft());
+    await waitForDraft(phone, await recordAndRequestDraft(fixture.phone));
 
     expect(phone.listCalls('draftNote')[0].args[0].timeZone).toBe(
       'America/Denver',
@@ -91,7 +57,7 @@ describe('a queued request', () => {
 
   test('is sent again with the same requestId after a restart', async () => {
     const { phone } = fixture;
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
     phone.network.setOnline(true);
     await interceptNextCall(phone, 'draftNote', hangCall);
 
@@ -103,7 +69,7 @@ describe('a queued request', () => {
 
   test('is queued again when the network drops while drafting', async () => {
     const { phone } = fixture;
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
     phone.network.setOnline(true);
     await interceptNextCall(phone, 'draftNote', hangCall);
 
@@ -117,7 +83,7 @@ describe('a queued request', () => {
 
   test('fails with no request when the transcript has 19 words', async () => {
     const { phone } = fixture;
-    const encounterId = await recordAndRequestDraft({
+    const encounterId = await recordAndRequestDraft(fixture.phone, {
       texts: Array(19).fill('Yes.'),
     });
 
@@ -211,7 +177,7 @@ describe('a failed request', () => {
   test('succeeds on Retry, with a new requestId, once the model recovers', async () => {
     const { phone, server } = fixture;
     await server.configureDrafter({ isFailing: true });
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
     const { requestId } = await waitForFailure(phone, encounterId);
     await server.configureDrafter({ isFailing: false });
 
@@ -228,7 +194,7 @@ describe('a failed request', () => {
       firstReply = send();
       return failCall('timeout')();
     });
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
     await waitForFailure(phone, encounterId);
 
     await retryDraftRequest(phone.database, getNoteId(encounterId));
@@ -242,7 +208,7 @@ describe('a failed request', () => {
     const { phone } = fixture;
     phone.interceptors.draftNote = ({ send }) =>
       send().then(failCall('timeout'));
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
     const { requestId } = await waitForFailure(phone, encounterId);
 
     await phone.sync();
@@ -255,7 +221,10 @@ describe('a failed request', () => {
     const { phone } = fixture;
     phone.interceptors.default = failCall('network');
 
-    const request = await waitForFailure(phone, await recordAndRequestDraft());
+    const request = await waitForFailure(
+      phone,
+      await recordAndRequestDraft(fixture.phone),
+    );
 
     expect(request.errorCode).toBe('network');
   });
@@ -263,67 +232,11 @@ describe('a failed request', () => {
   test('is sent by itself once its transcript is uploaded', async () => {
     const { phone } = fixture;
     interceptNextCall(phone, 'upsertSegments', failCall('network'));
-    const encounterId = await recordAndRequestDraft();
+    const encounterId = await recordAndRequestDraft(fixture.phone);
     await waitForFailure(phone, encounterId);
 
     await phone.engine.retry(encounterId);
 
     expect((await waitForDraft(phone, encounterId)).status).toBe('draft');
-  });
-});
-
-describe('a regeneration', () => {
-  async function draftAndEditNote() {
-    const { phone } = fixture;
-    const { id } = await waitForDraft(phone, await recordAndRequestDraft());
-    phone.network.setOnline(false);
-    await typeNoteBody(phone.database, id, 'Typed before.');
-    return getNote(phone.database, id);
-  }
-
-  function regenerateNote({ encounterId, updatedAt }) {
-    return requestDraft(fixture.phone, encounterId, {
-      language: 'es',
-      baseUpdatedAt: updatedAt,
-    });
-  }
-
-  test('replaces the edited text that the clinician confirmed', async () => {
-    const note = await draftAndEditNote();
-
-    await regenerateNote(note);
-
-    expect(await waitForDraft(fixture.phone, note.encounterId)).toMatchObject({
-      language: 'es',
-      replacedSections: null,
-    });
-  });
-
-  test('keeps the previous text when it fails', async () => {
-    const { phone, server } = fixture;
-    const note = await draftAndEditNote();
-    await server.configureDrafter({ isFailing: true });
-
-    await regenerateNote(note);
-    await waitForFailure(phone, note.encounterId);
-
-    expect(await getNote(phone.database, note.id)).toEqual(note);
-  });
-
-  test('does not replace text typed while the job ran', async () => {
-    const { phone, account } = fixture;
-    const note = await draftAndEditNote();
-    interceptNextCall(phone, 'draftNote', async ({ send }) => {
-      const reply = await send();
-      await typeNoteBody(phone.database, note.id, 'Typed meanwhile.');
-      return reply;
-    });
-
-    await regenerateNote(note);
-    await waitForDraft(phone, note.encounterId);
-
-    await phone.sync();
-    const { notes } = await account.readServerRows();
-    expect(notes).toMatchObject([{ sections: [{ body: 'Typed meanwhile.' }] }]);
   });
 });

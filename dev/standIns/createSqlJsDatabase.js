@@ -3,9 +3,15 @@ import initSqlJs from 'sql.js';
 function readRows(sqlite, sql, params) {
   const statement = sqlite.prepare(sql, params);
   try {
+    // `getAsObject` would read the column names again for each row.
+    const columnNames = statement.getColumnNames();
     const rows = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject());
+      const row = {};
+      statement.get().forEach((value, index) => {
+        row[columnNames[index]] = value;
+      });
+      rows.push(row);
     }
     return rows;
   } finally {

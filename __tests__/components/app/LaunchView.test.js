@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../support/createTestServices';
 import { insertEncounter } from '../../support/factories';
 import { pressButton } from '../../support/pressByRole';
-import { launchApp, storeSession } from '../../support/renderApp';
+import { launchApp } from '../../support/renderApp';
+import { storeSession } from '../../support/storeSession';
 
 test('Retry opens the stored encounters after a keychain read error', async () => {
   const services = createTestServices();
