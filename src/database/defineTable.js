@@ -5,10 +5,7 @@ const MAX_ROWS_PER_INSERT = 500;
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
 /** How each kind of field converts between JavaScript and SQLite. */
-export const SCALAR = {
-  encode: value => value ?? null,
-  decode: value => value,
-};
+export const SCALAR = { encode: value => value ?? null };
 export const BOOLEAN = { encode: value => (value ? 1 : 0), decode: Boolean };
 export const JSON_TEXT = {
   encode: value => (value ? JSON.stringify(value) : null),
@@ -26,6 +23,7 @@ function getColumnName(field) {
  */
 export function defineTable(tableName, fields, computedFields = {}) {
   const fieldNames = Object.keys(fields);
+  const encodedFieldNames = fieldNames.filter(field => fields[field].decode);
   const columnNames = fieldNames.map(getColumnName);
   const selectList = [
     ...fieldNames.map(field => `${getColumnName(field)} AS "${field}"`),
@@ -42,7 +40,7 @@ export function defineTable(tableName, fields, computedFields = {}) {
 
   function decodeRow(storedRow) {
     const row = { ...storedRow };
-    for (const field of fieldNames) {
+    for (const field of encodedFieldNames) {
       row[field] = fields[field].decode(row[field]);
     }
     return row;

@@ -23,6 +23,8 @@ const CHILD_TABLE_NAMES = [
   'sync_ops',
 ];
 const NO_LIMIT = -1;
+const OWN_SYNC_OPS =
+  'SELECT 1 FROM sync_ops WHERE encounter_id = encounters.id';
 
 const encounters = defineTable(
   'encounters',
@@ -46,9 +48,12 @@ const encounters = defineTable(
   },
   {
     syncState: `
-      SELECT CASE MAX(is_rejected OR attempts >= ${MAX_SYNC_ATTEMPTS})
-        WHEN 1 THEN 'failed' WHEN 0 THEN 'pending' ELSE 'synced' END
-      FROM sync_ops WHERE encounter_id = encounters.id`,
+      CASE
+        WHEN NOT EXISTS (${OWN_SYNC_OPS}) THEN 'synced'
+        WHEN EXISTS (${OWN_SYNC_OPS} AND is_rejected = 1) THEN 'failed'
+        WHEN EXISTS (${OWN_SYNC_OPS} AND is_rejected = 0 AND attempts >= ${MAX_SYNC_ATTEMPTS}) THEN 'failed'
+        ELSE 'pending'
+      END`,
     admissionStartedAt: `
       SELECT MIN(visit.started_at) FROM encounters AS visit
       WHERE visit.admission_id = encounters.admission_id`,
