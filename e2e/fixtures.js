@@ -27,7 +27,8 @@ async function provideServer({}, provide) {
 }
 
 async function providePreviewUrl({ server }, provide) {
-  const viteProcess = spawn('vite', ['--config=dev/preview/vite.config.mjs'], {
+  const viteArgs = ['--config=dev/preview/vite.config.mjs', '--mode=test'];
+  const viteProcess = spawn('vite', viteArgs, {
     env: { ...process.env, DEV_SERVER_URL: server.baseUrl },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

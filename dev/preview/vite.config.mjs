@@ -43,9 +43,10 @@ function moveSocketTokenToHeader(proxyRequest, request) {
   proxyRequest.setHeader('Authorization', `Bearer ${token}`);
 }
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  cacheDir: path.join(projectDirectory, 'node_modules/.vite'),
+  // Two Vite processes cannot share a cache, and the tests can run beside `npm run dev`.
+  cacheDir: path.join(projectDirectory, 'node_modules/.vite', mode),
   define,
   plugins: [appBabelPlugin, transcriptionPlugin],
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
@@ -71,4 +72,4 @@ export default defineConfig({
       },
     },
   },
-});
+}));
