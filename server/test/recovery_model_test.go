@@ -26,7 +26,7 @@ func TestSyncWorksWhileTheModelHangs(t *testing.T) {
 func TestDraftingRecoversAfterTheModelHangsEveryWorker(t *testing.T) {
 	t.Parallel()
 	model, unblockModel := startBlockedModel(t)
-	client := startDraftFixture(t, useModel(model), func(options *wiring.Options) {
+	client := startDraftFixtureIn(startIsolatedDeployment(t), useModel(model), func(options *wiring.Options) {
 		options.DraftTimeouts.Job = 3 * time.Second
 	}).client
 	countByStatus := sendConcurrently(t, queue.WorkerCount, func(index int) (Response, error) {

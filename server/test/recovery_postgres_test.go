@@ -13,7 +13,7 @@ func TestAcknowledgedWritesSurviveAPostgreSQLCrash(t *testing.T) {
 	t.Parallel()
 	fixture := startRecoveryFixture(t)
 
-	acknowledged := uploadDuringFault(t, fixture.client, fixture.postgres.Restart)
+	acknowledged := uploadSegmentsDuring(t, fixture.client, fixture.postgres.Restart)
 
 	assert.Subset(t, collectSegments(fixture.client.WithRetries().PullAllPages("")), acknowledged)
 }

@@ -11,7 +11,7 @@ func TestAcknowledgedWritesSurviveAKilledServer(t *testing.T) {
 	t.Parallel()
 	fixture := startRecoveryFixture(t)
 
-	acknowledged := uploadDuringFault(t, fixture.client, fixture.process.Kill)
+	acknowledged := uploadSegmentsDuring(t, fixture.client, fixture.process.Kill)
 
 	assert.Subset(t, collectSegments(fixture.startOtherInstance().PullAllPages("")), acknowledged)
 }

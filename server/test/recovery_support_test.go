@@ -35,6 +35,12 @@ func startRecoveryFixture(t *testing.T) recoveryFixture {
 	return fixture
 }
 
+// startIsolatedDeployment is for a test that restores its database, or that takes many connections.
+func startIsolatedDeployment(t *testing.T) *Deployment {
+	t.Helper()
+	return NewDeploymentOn(t, StartPostgres(t).URL, StartRedis(t).URL)
+}
+
 // startOtherInstance returns the fixture's client, calling a new process.
 func (f recoveryFixture) startOtherInstance() Client {
 	return f.client.WithServer(startProcessWithModel(f.process.Deployment, f.model).Server)
@@ -63,13 +69,14 @@ func waitForEndpointCall(t testing.TB, model *llmtest.Endpoint) {
 	require.Eventually(t, func() bool { return len(model.ListCalls()) > 0 }, WaitTimeout, PollInterval)
 }
 
-// uploadDuringFault calls causeFault while client uploads one segment after another,
+// uploadSegmentsDuring calls runAction while client uploads one segment after another,
 // and returns the segments that the server acknowledged.
-func uploadDuringFault(t *testing.T, client Client, causeFault func()) (acknowledged []openapi.TranscriptSegment) {
+func uploadSegmentsDuring(t *testing.T, client Client, runAction func()) (acknowledged []openapi.TranscriptSegment) {
 	t.Helper()
 	const minAcknowledgedCount = 20
 	var acknowledgedCount atomic.Int64
 	ctx, cancel := context.WithCancel(t.Context())
+	defer cancel()
 	var uploads sync.WaitGroup
 	uploads.Go(func() {
 		for index := 0; ctx.Err() == nil; index++ {
@@ -84,7 +91,7 @@ func uploadDuringFault(t *testing.T, client Client, causeFault func()) (acknowle
 		}
 	})
 	assert.Eventually(t, func() bool { return acknowledgedCount.Load() >= minAcknowledgedCount }, WaitTimeout, PollInterval)
-	causeFault()
+	runAction()
 	cancel()
 	uploads.Wait()
 	return acknowledged

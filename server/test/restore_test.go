@@ -30,15 +30,9 @@ func restoreServer(t *testing.T, server *Server, backupPath string) *Server {
 	return server.StartServer()
 }
 
-// startServerOnOwnServices guarantees that pg_dump and the cluster have the same version.
-func startServerOnOwnServices(t *testing.T) *Server {
-	t.Helper()
-	return NewDeploymentOn(t, StartPostgres(t).URL, StartRedis(t).URL).StartServer()
-}
-
 func TestCursorFromBeforeARestoreHidesNoRowThatReusesItsRevision(t *testing.T) {
 	t.Parallel()
-	server := startServerOnOwnServices(t)
+	server := startIsolatedDeployment(t).StartServer()
 	client := server.SignIn(leeEmail)
 	backupPath := backUpDatabase(t, server)
 	client.UploadEncounter(BuildEncounter("before-restore"))
@@ -54,7 +48,7 @@ func TestCursorFromBeforeARestoreHidesNoRowThatReusesItsRevision(t *testing.T) {
 
 func TestCursorAheadOfTheDatabaseResetsThePullWithoutFinishRestore(t *testing.T) {
 	t.Parallel()
-	server := startServerOnOwnServices(t)
+	server := startIsolatedDeployment(t).StartServer()
 	client := server.SignIn(leeEmail)
 	restored := client.UploadEncounter(BuildEncounter("in-backup"))
 	backupPath := backUpDatabase(t, server)
@@ -70,7 +64,7 @@ func TestCursorAheadOfTheDatabaseResetsThePullWithoutFinishRestore(t *testing.T)
 
 func TestSessionRevokedAfterTheBackupStaysEndedAfterARestore(t *testing.T) {
 	t.Parallel()
-	server := startServerOnOwnServices(t)
+	server := startIsolatedDeployment(t).StartServer()
 	lostPhone := server.SignIn(leeEmail)
 	backupPath := backUpDatabase(t, server)
 	lostPhone.Delete("/sessions/current")

@@ -23,7 +23,7 @@ func (f draftFixture) occupyEveryWorker(t *testing.T) {
 
 func TestDraftRequestedOnOneInstanceAndRunOnAnotherReachesTheSocketsOfBoth(t *testing.T) {
 	t.Parallel()
-	fixture := startDraftFixture(t, disableDraftPolling)
+	fixture := startDraftFixtureIn(startIsolatedDeployment(t), disableDraftPolling)
 	fixture.occupyEveryWorker(t)
 	otherClient := fixture.client.WithServer(fixture.server.StartServer())
 	sockets := []*Socket{fixture.client.OpenSocket(), otherClient.OpenSocket()}
