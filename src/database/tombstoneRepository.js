@@ -14,6 +14,10 @@ export function insertTombstones(db, entity, entityIds) {
   );
 }
 
+export function listTombstones(db) {
+  return tombstones.selectRows(db);
+}
+
 /** Returns the set of those `entityIds` that have a tombstone. */
 export async function findDeletedIds(db, entity, entityIds) {
   const rows = await tombstones.selectRows(

@@ -35,16 +35,20 @@ export function saveServerUser(db, user) {
   });
 }
 
+export function enqueueProfileOp(db, userId) {
+  return enqueueSyncOps(db, {
+    entity: 'user',
+    entityIds: [userId],
+    encounterId: null,
+    op: 'upsert',
+  });
+}
+
 export function updateProfile(db, changes) {
   return db.transaction(async transaction => {
     const user = await getUser(transaction);
     const profile = profileInputSchema.parse(applyChanges(user, changes));
     await users.upsertRows(transaction, [{ ...user, ...profile }]);
-    await enqueueSyncOps(transaction, {
-      entity: 'user',
-      entityIds: [user.id],
-      encounterId: null,
-      op: 'upsert',
-    });
+    await enqueueProfileOp(transaction, user.id);
   });
 }

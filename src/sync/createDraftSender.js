@@ -6,7 +6,7 @@ import {
 
 import { applyServerChanges } from './applyServerChanges';
 import { claimDraftRequests } from './claimDraftRequests';
-import { enqueueWholeEncounter } from './pendingChanges';
+import { enqueueWholeEncounter } from './reupload';
 
 // The model has not failed, so these are sent again without a tap on Retry.
 const TRANSIENT_ERROR_CODES = [

@@ -4,6 +4,7 @@ import { getSyncState, saveCursor } from '@database/syncStateRepository';
 import { applyServerChanges } from './applyServerChanges';
 import { getRetryDelayMs } from './backoff';
 import { pullProfile } from './profileSync';
+import { enqueueWholeAccount } from './reupload';
 
 // Covers a network that blocks WebSockets, and a socket that died unnoticed.
 const POLL_INTERVAL_MS = 60000;
@@ -37,6 +38,9 @@ export function createPuller({
     const page = await api.sync.pullChanges(cursor);
     if (page.cursor !== cursor || !isRestored) {
       await database.transaction(async transaction => {
+        if (page.isReset) {
+          await enqueueWholeAccount(transaction);
+        }
         await applyServerChanges(transaction, page);
         await saveCursor(transaction, page);
       });

@@ -1,12 +1,7 @@
-import {
-  enqueueEncounterOp,
-  getEncounter,
-  listEncountersByIds,
-  saveEncounters,
-} from '@database/encounterRepository';
-import { listNotes, listNotesByIds } from '@database/noteRepository';
-import { listSegments, listSegmentsByIds } from '@database/segmentRepository';
-import { enqueueSyncOps, listSyncOps } from '@database/syncOpRepository';
+import { listEncountersByIds } from '@database/encounterRepository';
+import { listNotesByIds } from '@database/noteRepository';
+import { listSegmentsByIds } from '@database/segmentRepository';
+import { listSyncOps } from '@database/syncOpRepository';
 
 /**
  * Returns one encounter's SyncOps by kind, each upsert with its `row`. They are
@@ -38,32 +33,5 @@ export function readPendingChanges(database, encounterId) {
       segmentUpserts: await readUpserts('segment', listSegmentsByIds),
       noteUpserts: await readUpserts('note', listNotesByIds),
     };
-  });
-}
-
-/**
- * Queues an encounter with all its segments and notes. This answers a 404 from
- * a server that was restored from a backup older than the encounter.
- */
-export function enqueueWholeEncounter(database, encounterId) {
-  return database.transaction(async transaction => {
-    const encounter = await getEncounter(transaction, encounterId);
-    if (!encounter) {
-      return;
-    }
-    const enqueueUpserts = (entity, rows) =>
-      enqueueSyncOps(transaction, {
-        entity,
-        entityIds: rows.map(({ id }) => id),
-        encounterId,
-        op: 'upsert',
-      });
-    await saveEncounters(transaction, [{ ...encounter, isOnServer: false }]);
-    await enqueueEncounterOp(transaction, encounterId, 'upsert');
-    await enqueueUpserts(
-      'segment',
-      await listSegments(transaction, encounterId),
-    );
-    await enqueueUpserts('note', await listNotes(transaction, encounterId));
   });
 }

@@ -1,7 +1,8 @@
 import { MAX_SEGMENT_BATCH_SIZE } from '@api/services/segmentService';
 
 import { applyServerChanges } from './applyServerChanges';
-import { enqueueWholeEncounter, readPendingChanges } from './pendingChanges';
+import { readPendingChanges } from './pendingChanges';
+import { enqueueWholeEncounter } from './reupload';
 import { sendSyncOps } from './sendSyncOps';
 
 async function sendEncounter(api, encounter) {
