@@ -6,8 +6,12 @@ import (
 	"github.com/klauspost/compress/gzhttp"
 )
 
-// A shorter reply fits one packet with or without compression.
-const minCompressedSizeBytes = 1024
+const (
+	// A shorter reply fits one packet with or without compression.
+	minCompressedSizeBytes = 1024
+	// The library's default makes a page of segments 4% larger.
+	compressionLevel = 7
+)
 
 // CompressReplies gzips the JSON replies of handler. Compression would break the byte
 // ranges of speech model files.
@@ -15,6 +19,7 @@ func CompressReplies(handler http.Handler) (http.Handler, error) {
 	wrapHandler, err := gzhttp.NewWrapper(
 		gzhttp.ContentTypes([]string{"application/json"}),
 		gzhttp.MinSize(minCompressedSizeBytes),
+		gzhttp.CompressionLevel(compressionLevel),
 		gzhttp.EnableZstd(false),
 	)
 	if err != nil {
