@@ -1,6 +1,9 @@
 // Keeps an INSERT below SQLite's limit of 32,766 parameters.
 const MAX_ROWS_PER_INSERT = 500;
 
+/** As the parameter of `LIMIT`, returns every row. */
+export const NO_LIMIT = -1;
+
 /** Follows `IN`, and takes one JSON array parameter of any length. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 

@@ -7,6 +7,7 @@ import {
   defineTable,
   JSON_LIST,
   JSON_TEXT,
+  NO_LIMIT,
   SCALAR,
 } from './defineTable';
 import { encounterInputSchema } from './inputSchemas';
@@ -22,7 +23,6 @@ const CHILD_TABLE_NAMES = [
   'draft_requests',
   'sync_ops',
 ];
-const NO_LIMIT = -1;
 const OWN_SYNC_OPS =
   'SELECT 1 FROM sync_ops WHERE encounter_id = encounters.id';
 

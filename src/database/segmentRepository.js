@@ -3,7 +3,7 @@ import { nanoid } from 'nanoid';
 import { MAX_SEGMENT_COUNT } from '@constants/limits';
 import { countWords } from '@utils/countWords';
 
-import { defineTable, JSON_LIST, SCALAR } from './defineTable';
+import { defineTable, JSON_LIST, NO_LIMIT, SCALAR } from './defineTable';
 import { getEncounter, reserveSegmentIndexes } from './encounterRepository';
 import { fitSegmentsToLimits } from './fitSegmentsToLimits';
 import { segmentInputSchema } from './inputSchemas';
@@ -34,10 +34,12 @@ function countSegments(db, encounterId) {
   return segments.countRows(db, 'WHERE encounter_id = ?', [encounterId]);
 }
 
-export function listSegments(db, encounterId) {
-  return segments.selectRows(db, `WHERE encounter_id = ? ${SPOKEN_ORDER}`, [
-    encounterId,
-  ]);
+export function listSegments(db, encounterId, limit = NO_LIMIT) {
+  return segments.selectRows(
+    db,
+    `WHERE encounter_id = ? ${SPOKEN_ORDER} LIMIT ?`,
+    [encounterId, limit],
+  );
 }
 
 export function listSegmentsByIds(db, ids) {

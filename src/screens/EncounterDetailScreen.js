@@ -66,6 +66,7 @@ export default function EncounterDetailScreen({ navigation, route }) {
         <Tabs.Screen name="Transcript" options={{ title: t('tab') }}>
           {() => (
             <TranscriptView
+              key={encounter.id}
               encounter={encounter}
               header={<EncounterSummary encounter={encounter} />}
               highlight={route.params}

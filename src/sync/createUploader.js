@@ -39,6 +39,10 @@ export function createUploader({ database, api, taskGroup, onRecover }) {
   let pauseCount = 0;
 
   const startUploads = taskGroup.coalesceTask(async () => {
+    // Listing the groups reads every SyncOp, and each acknowledgement calls this.
+    if (uploadsByEncounterId.size === MAX_CONCURRENT_UPLOADS) {
+      return;
+    }
     const groups = await listGroupsByPriority(database);
     const freeSlotCount = MAX_CONCURRENT_UPLOADS - uploadsByEncounterId.size;
     groups.filter(isDue).slice(0, freeSlotCount).forEach(startUpload);

@@ -18,6 +18,7 @@ export default function TranscriptList({
   highlight,
   addition,
   onPressSegment,
+  onEndReached,
 }) {
   const { t } = useTranslation('transcript');
   const columnStyle = useColumnStyle();
@@ -49,6 +50,8 @@ export default function TranscriptList({
       keyExtractor={({ id }) => id}
       getItemType={({ isFailedChunk }) => (isFailedChunk ? 'chunk' : 'segment')}
       renderItem={renderRow}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={4}
       onLoad={() => setLoadedList(listRef.current)}
       ListHeaderComponent={
         header && <View style={[columnStyle, styles.header]}>{header}</View>

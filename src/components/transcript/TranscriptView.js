@@ -5,21 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@components/ui/Button';
 import ErrorView from '@components/ui/ErrorView';
 import LoadingView from '@components/ui/LoadingView';
-import { listFailedChunks } from '@database/audioChunkRepository';
-import { listSegments } from '@database/segmentRepository';
-import { useDatabaseQuery } from '@hooks/useDatabaseQuery';
+import { useTranscriptRows } from '@hooks/useTranscriptRows';
 import { spacing, useColumnStyle } from '@theme';
 import SegmentSheet from './SegmentSheet';
 import TranscriptList from './TranscriptList';
 import TypedDetailsSheet from './TypedDetailsSheet';
-
-async function listTranscriptRows(database, encounterId) {
-  const chunks = await listFailedChunks(database, encounterId);
-  return [
-    ...chunks.map(chunk => ({ ...chunk, isFailedChunk: true })),
-    ...(await listSegments(database, encounterId)),
-  ].sort((first, second) => first.startMs - second.startMs);
-}
 
 /** The editable transcript of `encounter`. `header` scrolls with it. Each new `highlight`, a `{segmentId}`, scrolls to that segment. */
 export default function TranscriptView({ encounter, header, highlight }) {
@@ -28,17 +18,16 @@ export default function TranscriptView({ encounter, header, highlight }) {
   const isFocused = useIsFocused();
   const [editedSegment, setEditedSegment] = useState(null);
   const [isAddingDetails, setIsAddingDetails] = useState(false);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const [addition, setAddition] = useState(null);
   const {
     data: rows,
     error,
     refetch,
-  } = useDatabaseQuery({
-    queryKey: ['transcriptRows', encounter.id],
-    tables: ['segments', 'audio_chunks'],
-    queryFn: database => listTranscriptRows(database, encounter.id),
+  } = useTranscriptRows(encounter.id, {
+    needsAllRows: hasReachedEnd || Boolean(highlight?.segmentId || addition),
     // Each keystroke commits, and would otherwise reload thousands of segments.
-    enabled: isFocused && !editedSegment && !isAddingDetails,
+    isEnabled: isFocused && !editedSegment && !isAddingDetails,
   });
 
   const handleCloseDetails = segmentId => {
@@ -62,6 +51,7 @@ export default function TranscriptView({ encounter, header, highlight }) {
         highlight={highlight}
         addition={addition}
         onPressSegment={setEditedSegment}
+        onEndReached={() => setHasReachedEnd(true)}
       />
       <View style={[columnStyle, styles.footer]}>
         <Button
