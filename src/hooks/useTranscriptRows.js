@@ -3,7 +3,7 @@ import { listFailedChunks } from '@database/audioChunkRepository';
 import { listSegments } from '@database/segmentRepository';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export const FIRST_PAGE_SEGMENT_COUNT = 100;
+const FIRST_PAGE_SEGMENT_COUNT = 100;
 
 async function listTranscriptRows(database, encounterId, limit) {
   const chunks = await listFailedChunks(database, encounterId);

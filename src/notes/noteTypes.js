@@ -1,7 +1,7 @@
 import { NOTE_TYPES } from '@api/generated/noteTypes';
 import { selectTranslation } from './selectTranslation';
 
-export function getNoteType(type) {
+function getNoteType(type) {
   return NOTE_TYPES.find(noteType => noteType.type === type);
 }
 

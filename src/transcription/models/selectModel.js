@@ -1,6 +1,6 @@
 import { getBaseLanguage } from '@utils/languageTags';
 
-export function supportsLanguage(model, language) {
+function supportsLanguage(model, language) {
   return model.languages
     .map(getBaseLanguage)
     .includes(getBaseLanguage(language));
