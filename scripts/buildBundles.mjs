@@ -9,8 +9,9 @@ const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
 function listDevelopmentModules(sourceMapPath) {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return sources
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(({ map }) => map.sources)
     .map(source => path.relative('.', source))
     .filter(source =>
       DEVELOPMENT_DIRECTORIES.includes(source.split(path.sep)[0]),
