@@ -4,12 +4,13 @@ import { createInterface } from 'node:readline';
 import { buildDevServer, DEV_SERVER_PATH } from './buildDevServer';
 
 const READY_LINE_PATTERN = /^listening on http:\/\/\S+:(\d+)$/;
+const MAX_ERROR_OUTPUT_LENGTH = 2000;
 
 function waitForPort(serverProcess) {
   return new Promise((resolve, reject) => {
-    let lastErrorLine = '';
-    createInterface(serverProcess.stderr).on('line', line => {
-      lastErrorLine = line;
+    let errorOutput = '';
+    serverProcess.stderr.on('data', text => {
+      errorOutput = (errorOutput + text).slice(-MAX_ERROR_OUTPUT_LENGTH);
     });
     createInterface(serverProcess.stdout).on('line', line => {
       const match = line.match(READY_LINE_PATTERN);
@@ -19,7 +20,7 @@ function waitForPort(serverProcess) {
     });
     serverProcess.on('close', exitCode =>
       reject(
-        new Error(`server/dev exited with code ${exitCode}: ${lastErrorLine}`),
+        new Error(`server/dev exited with code ${exitCode}: ${errorOutput}`),
       ),
     );
   });
