@@ -1,3 +1,5 @@
+// Metro calls Promise.withResolvers, which Node 20 lacks.
+require('promise.withresolvers/auto');
 const { getDefaultConfig } = require('@react-native/metro-config');
 
 module.exports = getDefaultConfig(__dirname);
