@@ -12,6 +12,8 @@ module.exports = {
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
   testTimeout: 60000,
+  // StatusBar keeps an immediate between tests, and Node 20 hangs when asked to clear a fake one.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   globalSetup: '<rootDir>/__tests__/support/globalSetup.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpJest.js'],
   transformIgnorePatterns: [
