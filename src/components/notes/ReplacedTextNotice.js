@@ -29,7 +29,7 @@ export default function ReplacedTextNotice({ note }) {
     >
       {replacedLines.length > 0 && (
         <Text variant="small" numberOfLines={MAX_PREVIEW_LINE_COUNT}>
-          {t('replaced.preview', { text: replacedLines.join(' ') })}
+          {t('replaced.preview', { text: replacedLines.join('\n') })}
         </Text>
       )}
     </Notice>
